@@ -1,0 +1,7 @@
+module.exports = {
+  semi: false,
+  singleQuote: true,
+  trailingComma: 'none',
+  printWidth: 100,
+  arrowParens: 'avoid'
+}

@@ -1,0 +1,3 @@
+export function waitForDelay(clock, delayMs) {
+  return new Promise(resolve => clock.setTimeout(resolve, delayMs))
+}

@@ -1,0 +1,16 @@
+/** A set of listeners for one kind of event. `subscribe` returns the unsubscribe function. */
+export function createEmitter() {
+  const listeners = new Set()
+  return {
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => {
+        listeners.delete(listener)
+      }
+    },
+    emit(event) {
+      for (const listener of [...listeners]) listener(event)
+    },
+    getListenerCount: () => listeners.size
+  }
+}

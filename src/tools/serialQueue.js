@@ -1,0 +1,12 @@
+/** Returns `enqueue(task)`, which runs async tasks one at a time and settles as its task does. */
+export function createSerialQueue() {
+  let tail = Promise.resolve()
+  return function enqueue(task) {
+    const result = tail.then(task)
+    tail = result.then(
+      () => {},
+      () => {}
+    )
+    return result
+  }
+}
