@@ -1,0 +1,3 @@
+export const FORD = {
+  P1234: 'Fuel pump driver module is not responding'
+}

@@ -1,0 +1,41 @@
+import { getCodeSystem, isManufacturerCode } from './codeFormat'
+import { findMake, getMakeKey } from './makes'
+
+const UNKNOWN_DEFINITION = { description: 'Unknown code', source: 'unknown' }
+
+async function findMakeDefinition(code, make) {
+  const { default: definitions } = await import('../../../data/makeDefinitions.json')
+  const candidates = definitions.filter(definition => definition.code === code)
+  return (
+    candidates.find(definition => definition.make === getMakeKey(make.name)) ??
+    candidates.find(definition => definition.make === make.family)
+  )
+}
+
+async function findGenericDefinition(code) {
+  const { default: definitions } = await import('../../../data/genericDefinitions.json')
+  return definitions.find(definition => definition.code === code)
+}
+
+/** Returns the definition of `code` for `make` (a result of `findMake`), with its `source`. */
+export async function findDefinition(code, make) {
+  const makeDefinition = make && (await findMakeDefinition(code, make))
+  if (makeDefinition) return { ...makeDefinition, source: 'make' }
+
+  const genericDefinition = await findGenericDefinition(code)
+  return genericDefinition ? { ...genericDefinition, source: 'generic' } : UNKNOWN_DEFINITION
+}
+
+/** Describes a well-formed `code` ("P0420"). `makeText` is the make as typed, or null. */
+export async function describeCode(code, makeText) {
+  const make = findMake(makeText)
+  const { description, source } = await findDefinition(code, make)
+  return {
+    code,
+    description,
+    source,
+    system: getCodeSystem(code),
+    isManufacturerCode: isManufacturerCode(code),
+    makeName: make?.name ?? null
+  }
+}

@@ -1,0 +1,3 @@
+import ignition from './ignition.json'
+
+export const GUIDANCE_ENTRIES = [...ignition]
