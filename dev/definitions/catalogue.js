@@ -4,7 +4,7 @@
 //   Oxygen sensor heater
 //     P0030 B1S1, P0036 B1S2: control controlLow controlHigh
 //   Cylinder {} fuel injector
-//     P0261 1, P0264 2: voltageLow voltageHigh performance"output differs from the others"
+//     P0261 decimal 1..12: voltageLow voltageHigh performance"output differs from the others"
 import fs from 'node:fs'
 import path from 'node:path'
 import { FAULT_KINDS } from './faultKinds'
@@ -18,6 +18,7 @@ const START_SEPARATOR_PATTERN = /,(?![^(]*\))/
 const START_TOKEN_PATTERN = /\([^)]*\)|\S+/g
 const FAULT_TOKEN_PATTERN = /\w*"[^"]+"|\S+/g
 const CUSTOM_WORDING_PATTERN = /^(\w*)"(.+)"$/
+const SERIES_PATTERN = /^(\d+|[A-Z])\.\.(\d+|[A-Z])$/
 const DESIGNATOR_PLACEHOLDER = '{}'
 const PART_PLACEHOLDER = '{part}'
 
@@ -42,12 +43,32 @@ function parseStart(text) {
     else if (token === 'decimal') start.radix = 10
     else start.designators.push(token)
   }
+  if (start.radix === 10 && /[A-F]/.test(code.slice(1))) {
+    throw new Error(`Start code "${code}" is not decimal`)
+  }
   return start
 }
 
 function getCodeAtOffset({ code, radix }, offset) {
   const number = parseInt(code.slice(1), radix) + offset
   return code[0] + number.toString(radix).toUpperCase().padStart(4, '0')
+}
+
+/** Splits a start with a series (`1..12`, `A..F`) into one start every `runLength` codes. */
+function expandSeries(start, runLength) {
+  const [series, first, last] = start.designators.join(' ').match(SERIES_PATTERN) ?? []
+  if (!series) return [start]
+
+  // Letters are the base-36 digits after 9.
+  const radix = /\d/.test(first) ? 10 : 36
+  const firstValue = parseInt(first, radix)
+  const length = parseInt(last, radix) - firstValue + 1
+  if (!(length > 1)) throw new Error(`Series "${series}" does not ascend`)
+  return Array.from({ length }, (_, index) => ({
+    ...start,
+    code: getCodeAtOffset(start, index * runLength),
+    designators: [(firstValue + index).toString(radix).toUpperCase()]
+  }))
 }
 
 function insertDesignators(part, designators) {
@@ -73,7 +94,10 @@ function expandRun(line, { category, part }) {
   if (!faultsText) throw new Error(`Expected "starts: faults", got "${line.trim()}"`)
   if (!part) throw new Error(`Run "${line.trim()}" has no part`)
   const faults = faultsText.match(FAULT_TOKEN_PATTERN).flatMap(parseFaultToken)
-  const starts = startsText.split(START_SEPARATOR_PATTERN).map(parseStart)
+  const starts = startsText
+    .split(START_SEPARATOR_PATTERN)
+    .map(parseStart)
+    .flatMap(start => expandSeries(start, faults.length))
   return starts.flatMap(start =>
     faults.map(({ wording, faultClass }, offset) => ({
       code: getCodeAtOffset(start, offset),

@@ -1,7 +1,10 @@
 import Papa from 'papaparse'
 
-function listMatches(text, pattern) {
-  return [...text.matchAll(pattern)].map(match => match[1])
+// A/C, A/D, A/F and A/T are abbreviations, except in "Switch A/C", which names switches A and C.
+const SLASHED_ABBREVIATION_PATTERN = /(?<!Switch )\bA\/[CDFT]\b/g
+
+function listCaptures(text, pattern) {
+  return [...text.matchAll(pattern)].flatMap(match => match.slice(1)).filter(Boolean)
 }
 
 function joinDistinct(values) {
@@ -10,13 +13,13 @@ function joinDistinct(values) {
 
 // Each extractor returns a comparable string, or null when the text does not state the fact.
 const FACT_EXTRACTORS = {
-  bank: text => joinDistinct(listMatches(text, /\bbank #?(\d)/gi)),
-  sensor: text => joinDistinct(listMatches(text, /\bsensor #?(\d+)\b/gi)),
-  cylinder: text => joinDistinct(listMatches(text, /\bcyl(?:inder|\.)? ?#?(\d+)/gi)),
-  // Abbreviations such as A/C and A/T are not letter designators.
-  letter: text => joinDistinct(listMatches(text.replace(/\bA\/[CDFT]\b/g, ''), /\b([A-Z])\b/g)),
+  bank: text => joinDistinct(listCaptures(text, /\bbank ?#?(\d)/gi)),
+  sensor: text => joinDistinct(listCaptures(text, /\bsensors? #?(\d+)(?:(?:\/| and )(\d+))?\b/gi)),
+  cylinder: text => joinDistinct(listCaptures(text, /\bcyl(?:inder|\.)? ?#?(\d+)/gi)),
+  letter: text =>
+    joinDistinct(listCaptures(text.replace(SLASHED_ABBREVIATION_PATTERN, ''), /\b([A-Z])\b/g)),
   // The last occurrence is the fault; an earlier one names a part, as in "low-pressure pump".
-  level: text => listMatches(text.toLowerCase(), /\b(high|low)(?:er than)?\b/g).at(-1) ?? null
+  level: text => listCaptures(text.toLowerCase(), /\b(high|low)(?:er than)?\b/g).at(-1) ?? null
 }
 
 /**

@@ -1,15 +1,23 @@
-const CATEGORY_GUIDANCE = {
-  misfire: {
-    meaning: 'Fuel is not burning properly in the engine, which can ruin the catalytic converter.',
-    symptoms: ['Shaking or rough idle', 'Loss of power'],
-    causes: ['Worn spark plug', 'Failed ignition coil or lead', 'Faulty fuel injector'],
-    urgency: 'soon'
+/**
+ * Returns the `{meaning, symptoms, causes, urgency}` that a part `category` and a `faultClass`
+ * support. `causes` starts with the cheapest check; `urgency` is null where they do not decide it.
+ */
+export async function getGuidanceForFault({ category, faultClass }) {
+  const { PART_CATEGORIES, FAULT_CLASSES } = await import('../../../data/derivedGuidance')
+  const part = PART_CATEGORIES[category]
+  const fault = FAULT_CLASSES[faultClass]
+  const categoryCauses = fault.includesCategoryCauses ? (part.causes ?? []) : []
+  return {
+    meaning: fault.meaning ? `${part.meaning} ${fault.meaning}` : part.meaning,
+    symptoms: part.symptoms,
+    causes: [...categoryCauses, ...fault.causes],
+    urgency: part.stopNowFaultClasses?.includes(faultClass) ? 'stopNow' : part.urgency
   }
 }
 
-/** Returns `{meaning, symptoms, causes, urgency}` for a generic `code`, or null for any other. */
+/** Returns the result of `getGuidanceForFault` for a generic `code`, or null for any other code. */
 export async function getDerivedGuidance(code) {
   const { default: traitGroups } = await import('../../../data/genericTraits.json')
   const traits = traitGroups.find(({ codes }) => codes.includes(code))
-  return traits ? CATEGORY_GUIDANCE[traits.category] : null
+  return traits ? getGuidanceForFault(traits) : null
 }
