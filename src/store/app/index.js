@@ -1,0 +1,2 @@
+export * from './actions/lifecycle'
+export * from './appSlice'

@@ -1,0 +1,1 @@
+export const tripsModule = { reducers: {}, initialize: () => () => {} }
