@@ -1,0 +1,3 @@
+import { LoadingState } from '../../ui'
+
+export const DASHCAM_SCREENS = { Dashcam: LoadingState }

@@ -1,0 +1,3 @@
+import { LoadingState } from '../../ui'
+
+export const OBD_SCREENS = { Obd: LoadingState }

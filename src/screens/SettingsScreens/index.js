@@ -1,0 +1,3 @@
+import { LoadingState } from '../../ui'
+
+export const SETTINGS_SCREENS = { Settings: LoadingState }

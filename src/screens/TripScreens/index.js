@@ -1,0 +1,3 @@
+import { LoadingState } from '../../ui'
+
+export const TRIP_SCREENS = { Trip: LoadingState }

@@ -1,0 +1,48 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectSpeedUnit } from '../../store/settings'
+import { formatDate, formatNumber, formatTime } from '../../tools/formatting'
+import { convertAltitude, convertDistance, convertSpeed, UNIT_SYSTEMS } from '../../tools/units'
+import { useDevice } from '../../ui'
+
+/** Formats in the user's units and clock. Quantities come as `{ value, unit }`, as Readout takes. */
+export function useFormatters() {
+  const { t } = useTranslation()
+  const speedUnit = useSelector(selectSpeedUnit)
+  const { system } = useDevice()
+
+  return useMemo(() => {
+    const { distanceUnit, altitudeUnit } = UNIT_SYSTEMS[speedUnit]
+    const uses24HourClock = system.uses24HourClock()
+    const formatQuantity = (amount, unit, fractionDigits) => ({
+      value: formatNumber(amount, fractionDigits),
+      unit: t(`common.units.${unit}`)
+    })
+
+    return {
+      formatSpeed: speedMps => formatQuantity(convertSpeed(speedMps, speedUnit), speedUnit),
+      formatDistance: distanceM =>
+        formatQuantity(convertDistance(distanceM, speedUnit), distanceUnit, 1),
+      formatAltitude: altitudeM =>
+        formatQuantity(convertAltitude(altitudeM, speedUnit), altitudeUnit),
+      formatClockTime: timeMs => formatTime(timeMs, uses24HourClock),
+      formatDateTime: timeMs =>
+        t('common.dateTime', {
+          date: formatDate(timeMs),
+          time: formatTime(timeMs, uses24HourClock)
+        }),
+      formatDuration(durationS) {
+        const seconds = Math.round(durationS)
+        const minutes = Math.round(durationS / 60)
+        if (seconds < 60) return t('common.duration.seconds', { seconds })
+        if (minutes < 60) return t('common.duration.minutes', { minutes })
+        return t('common.duration.hours', {
+          hours: Math.floor(minutes / 60),
+          minutes: minutes % 60
+        })
+      }
+    }
+  }, [t, speedUnit, system])
+}
