@@ -1,0 +1,3 @@
+export function createRoadVideoSource() {
+  return undefined
+}

@@ -1,0 +1,3 @@
+export function createLocationStandIn() {
+  return { controls: {} }
+}

@@ -1,0 +1,3 @@
+export function createMotionStandIn() {
+  return { controls: {} }
+}
