@@ -1,0 +1,65 @@
+import { waitForDelay } from '../../../tools/delay'
+import { decodeReply, isBusDown, isBusyRefusal } from '../decoders/decodeReply'
+import { detectFormat } from '../decoders/detectFormat'
+import { mayBeJ1850 } from '../protocol/protocols'
+import { sendAdapterCommand } from './initialiseAdapter'
+import { sendAllowingTimeout } from './transport'
+
+export const MAX_READ_ATTEMPTS = 4
+
+// J1850 modules built before 2002 need this long between requests.
+const J1850_REQUEST_GAP_MS = 100
+const BUSY_REQUEST_GAP_MS = 1500
+const OUT_OF_SYNC_ERRORS = ['WRONG_RESPONSE', 'STOPPED']
+
+/**
+ * Returns `request(command, timeoutMs)`, which sends an OBD request once and resolves with the
+ * decoded Reply. A timeout gives a damaged reply; only `connectionLost` rejects.
+ */
+export function createRequester({ transport, clock, format }) {
+  const requestGapMs = mayBeJ1850(format.protocol) ? J1850_REQUEST_GAP_MS : 0
+  let earliestRequestTimeMs = clock.getMonotonicTimeMs() + requestGapMs
+
+  /** The voltage drop of an engine start restarts some adapters, which turns their headers off. */
+  async function restoreLostSettings(replyText, command) {
+    if (!format.hasHeaders || detectFormat(replyText, command, format)?.hasHeaders !== false) return
+    for (const setting of ['ATE0', 'ATL0', 'ATH1']) await sendAdapterCommand(transport, setting)
+  }
+
+  return async function request(command, timeoutMs) {
+    const delayMs = earliestRequestTimeMs - clock.getMonotonicTimeMs()
+    if (delayMs > 0) await waitForDelay(clock, delayMs)
+
+    const replyText = await sendAllowingTimeout(transport, command, timeoutMs)
+    const reply = decodeReply(replyText, command, format)
+    const gapMs = reply.refusals.some(isBusyRefusal) ? BUSY_REQUEST_GAP_MS : requestGapMs
+    earliestRequestTimeMs = clock.getMonotonicTimeMs() + gapMs
+
+    if (OUT_OF_SYNC_ERRORS.includes(reply.error)) transport.markOutOfSync()
+    if (reply.isDamaged) await restoreLostSettings(replyText, command)
+    return reply
+  }
+}
+
+/** True if sending the request again may give a better reply. */
+export function isRetryable(reply) {
+  return reply.isDamaged || reply.refusals.some(isBusyRefusal)
+}
+
+/**
+ * Repeats a read until it is intact and has `expectedAnswerCount` answers. Otherwise returns the
+ * intact reply with the most answers or, failing that, the last reply.
+ */
+export async function requestWithRetry(session, command, expectedAnswerCount = 0) {
+  let bestReply = null
+  let reply = null
+  for (let attempt = 0; attempt < MAX_READ_ATTEMPTS; attempt++) {
+    reply = await session.request(command)
+    // Each attempt on a K-line bus that is down takes seconds.
+    if (attempt > 0 && isBusDown(reply)) break
+    if (isRetryable(reply)) continue
+    if (reply.answers.length >= expectedAnswerCount) return reply
+    if (!bestReply || reply.answers.length > bestReply.answers.length) bestReply = reply
+  }
+  return bestReply ?? reply
+}

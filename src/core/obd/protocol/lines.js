@@ -1,0 +1,56 @@
+import { normaliseCommand } from './requests'
+
+export const PROMPT = '>'
+
+// In order of precedence, for a reply that holds several.
+const ADAPTER_ERRORS = [
+  ['BUFFER_FULL', /BUFFER ?FULL/i],
+  ['DATA_ERROR', /(DATA|RX) ?ERROR/i],
+  ['BUS_INIT_ERROR', /BUS ?INIT[:. ]*ERROR|^ERROR$/i],
+  ['UNABLE_TO_CONNECT', /UNABLE ?TO ?CONNECT/i],
+  ['CAN_ERROR', /CAN ?ERROR/i],
+  ['BUS_BUSY', /BUS ?BUSY/i],
+  ['BUS_ERROR', /(BUS|FB) ?ERROR/i],
+  ['ADAPTER_ERROR', /ERR\d\d|LV ?RESET|(ACT|LP) ?ALERT/i],
+  ['STOPPED', /STOPPED/i],
+  ['NO_DATA', /NO ?DATA/i],
+  ['UNKNOWN_COMMAND', /^\?$/]
+]
+
+const PROGRESS_TEXT = /^(SEARCHING|BUS ?INIT(?![:. ]*ERROR)[:. ]*(OK)?|[. ])+/i
+const PRINTABLE_SPAN = /[!-~](.*[!-~])?/
+const ADAPTER_VERSION = /ELM ?32\d|STN\d{4}|OBD.*V\d/i
+
+/** Splits a reply into lines, without NULs, noise at line ends, progress text or the prompt. */
+export function splitLines(replyText) {
+  return replyText
+    .replaceAll('\0', '')
+    .split(/[\r\n>]/)
+    .map(line => PRINTABLE_SPAN.exec(line)?.[0] ?? '')
+    .map(line => line.replace(PROGRESS_TEXT, ''))
+    .filter(line => line !== '')
+}
+
+export function isEchoLine(line, command) {
+  return normaliseCommand(line) === normaliseCommand(command)
+}
+
+/** Returns the name of the error that the adapter reports in `lines`, or null. */
+export function findAdapterError(lines) {
+  const match = ADAPTER_ERRORS.find(([, pattern]) => lines.some(line => pattern.test(line)))
+  return match?.[0] ?? null
+}
+
+/** Returns the line in which the adapter names itself, or null. */
+export function findAdapterVersion(lines) {
+  return lines.find(line => ADAPTER_VERSION.test(line)) ?? null
+}
+
+export function isVersionCommand(command) {
+  return ['ATZ', 'ATWS', 'ATI'].includes(normaliseCommand(command))
+}
+
+/** Keeps the lines that should be frames. Unrecognised text stays, and counts as damage. */
+export function selectFrameLines(lines) {
+  return lines.filter(line => line !== 'OK' && findAdapterError([line]) === null)
+}

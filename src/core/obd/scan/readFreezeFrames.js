@@ -1,0 +1,78 @@
+import { PID, PID_BY_ID, PIDS, PIDS_PER_SUPPORT_MASK } from '../decoders/pids'
+import { isRetryable, requestWithRetry } from '../link/requester'
+import { isCanProtocol } from '../protocol/protocols'
+import { formatPidRequest, SERVICE } from '../protocol/requests'
+
+const MAX_CAN_BATCH_SIZE = 3
+const GAUGE_PIDS = PIDS.filter(pid => pid.gauge).map(pid => pid.id)
+
+function formatRequest(pids) {
+  return formatPidRequest(SERVICE.freezeFrame, pids)
+}
+
+/** Follows the support masks of service 02. Where one cannot be read, that of service 01 serves. */
+async function readFramePids(session) {
+  const framePids = []
+  for (let maskPid = 0; maskPid < Math.max(...GAUGE_PIDS); maskPid += PIDS_PER_SUPPORT_MASK) {
+    const reply = await requestWithRetry(session, formatRequest([maskPid]))
+    if (reply.error) {
+      framePids.push(...GAUGE_PIDS.filter(pid => pid > maskPid && session.modules.isSupported(pid)))
+      break
+    }
+    framePids.push(...reply.answers.flatMap(({ value }) => value.get(maskPid)))
+    if (!framePids.includes(maskPid + PIDS_PER_SUPPORT_MASK)) break
+  }
+  return GAUGE_PIDS.filter(pid => framePids.includes(pid))
+}
+
+/** Requests `pids` in batches until the first batch that is not answered in full, then singly. */
+async function requestFramePids(session, pids) {
+  const replies = []
+  let remainingPids = pids
+  while (isCanProtocol(session.protocol) && remainingPids.length > 1) {
+    const batch = remainingPids.slice(0, MAX_CAN_BATCH_SIZE)
+    const reply = await session.request(formatRequest(batch))
+    const isAnswered = pid => reply.answers.some(({ value }) => value.has(pid))
+    if (isRetryable(reply) || !batch.every(isAnswered)) break
+    replies.push(reply)
+    remainingPids = remainingPids.slice(batch.length)
+  }
+  for (const pid of remainingPids) {
+    replies.push(await requestWithRetry(session, formatRequest([pid])))
+  }
+  return replies
+}
+
+/** Without headers, differing answers for a PID cannot be assigned to a frame, and are omitted. */
+function collectFrameValues(answers, moduleId) {
+  const entries = answers
+    .filter(answer => answer.moduleId === moduleId)
+    .flatMap(({ value }) => [...value])
+  const isUnambiguous = ([pid, value]) =>
+    entries.every(([otherPid, otherValue]) => otherPid !== pid || otherValue === value)
+  return Object.fromEntries(
+    entries.filter(isUnambiguous).map(([pid, value]) => [PID_BY_ID.get(pid).key, value])
+  )
+}
+
+/** @returns {Promise<{freezeFrames: import('..').FreezeFrame[], hasFailed: boolean}>} */
+export async function readFreezeFrames(session) {
+  const codeReply = await requestWithRetry(session, formatRequest([PID.freezeFrameCode]))
+  if (isRetryable(codeReply)) return { freezeFrames: [], hasFailed: true }
+
+  const triggers = codeReply.answers
+    .map(({ moduleId, value }) => ({ moduleId, code: value.get(PID.freezeFrameCode) }))
+    .filter(trigger => trigger.code !== null)
+  const canAssignValues = triggers.length === 1 || (triggers.length > 1 && session.hasHeaders)
+  const pids = canAssignValues ? await readFramePids(session) : []
+  const replies = await requestFramePids(session, pids)
+
+  const answers = replies.filter(reply => !reply.isDamaged).flatMap(reply => reply.answers)
+  return {
+    freezeFrames: triggers.map(trigger => ({
+      ...trigger,
+      values: collectFrameValues(answers, trigger.moduleId)
+    })),
+    hasFailed: replies.some(isRetryable)
+  }
+}
