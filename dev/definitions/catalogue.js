@@ -81,11 +81,14 @@ function insertDesignators(part, designators) {
   return segments.map((segment, index) => segment + (designators[index] ?? '')).join('')
 }
 
+function joinNameAndWording(name, wording) {
+  if (wording.includes(PART_PLACEHOLDER)) return wording.replace(PART_PLACEHOLDER, name)
+  // A part that is itself a signal would otherwise read "Speed signal: signal too low".
+  return `${name}: ${wording}`.replace(/(signal(?: \w)?:) signal/, '$1')
+}
+
 function formatDescription(part, { designators, position }, wording) {
-  const name = insertDesignators(part, designators)
-  const text = wording.includes(PART_PLACEHOLDER)
-    ? wording.replace(PART_PLACEHOLDER, name)
-    : `${name}: ${wording}`
+  const text = joinNameAndWording(insertDesignators(part, designators), wording)
   return position ? `${text} (${position})` : text
 }
 

@@ -87,6 +87,12 @@ describe('parseCatalogue', () => {
     )
   })
 
+  it('does not repeat "signal" after a part that is a signal', () => {
+    expect(getDescriptionsByCode('Speed signal {}', '  P0001 A: low')).toEqual({
+      P0001: 'Speed signal A: too low'
+    })
+  })
+
   it('keeps the fault class under a custom wording', () => {
     expect(parseLines('Tank', '  P0456: leak"very small leak"')).toMatchObject([
       { description: 'Tank: very small leak', faultClass: 'leak' }

@@ -171,7 +171,7 @@ const WORDINGS_BY_CLASS = {
     calibrationMissing: 'calibration is missing',
     dataIncompatible: 'coding data does not match',
     wrongPart: 'wrong part fitted',
-    software: 'software is not compatible with the other modules',
+    software: 'software is not compatible with another module',
     vehicleNumber: 'vehicle identification number missing or not matching'
   },
   internal: {

@@ -102,6 +102,14 @@ describeWithReferenceFile('generic catalogue against the facts', 'obd/dtc-facts.
     expect(disagreeingCodes).toEqual(CODES_WITH_MISSPELT_TITLE)
   })
 
+  it('names both a sensor and a switch where the part may be either', () => {
+    const narrowedEntries = entries.filter(
+      ({ code, description }) =>
+        titlesByCode.get(code).includes('Sensor/Switch') && !/sensors? or switch/.test(description)
+    )
+    expect(narrowedEntries).toEqual([])
+  })
+
   it.each([
     'too lean',
     'too rich',

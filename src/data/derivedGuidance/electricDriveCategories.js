@@ -44,6 +44,13 @@ export const ELECTRIC_DRIVE_CATEGORIES = {
     urgency: 'soon',
     stopNowFaultClasses: ['overheating', 'insulation']
   },
+  mainsSocket: {
+    meaning:
+      'An inverter powers the household sockets in the vehicle. Its output can be lethal, so leave repairs to a trained technician.',
+    symptoms: ['Sockets give no power'],
+    causes: ['Faulty or too powerful appliance plugged in'],
+    urgency: 'soon'
+  },
   fuelCell: {
     meaning: `This is part of the hydrogen fuel cell system. Stop if a hydrogen leak warning shows. ${HIGH_VOLTAGE_WARNING}`,
     symptoms: ['Fuel cell warning', 'Reduced power'],

@@ -166,7 +166,7 @@ export const ENGINE_CATEGORIES = {
     symptoms: ['Oil warning or service message', 'Often nothing else'],
     causes: ['Wrong oil level, or old or wrong oil'],
     urgency: 'soon',
-    stopNowFaultClasses: ['valueLow', 'stuck']
+    stopNowFaultClasses: ['valueLow']
   },
   overspeed: {
     meaning: 'A speed limit set by the manufacturer was exceeded, or a signal said so.',

@@ -52,7 +52,7 @@ export const FAULT_CLASSES = {
     includesCategoryCauses: true
   },
   stuck: {
-    meaning: 'Something did not move or switch when it should have.',
+    meaning: 'A part did not move or switch when it should have.',
     causes: ['Damaged connector or wiring', 'The part itself jammed or worn'],
     includesCategoryCauses: true
   },

@@ -53,7 +53,7 @@ export const FUEL_AND_EXHAUST_CATEGORIES = {
   oxygenSensorHeater: {
     meaning: 'A heater brings the oxygen sensor to working temperature quickly after starting.',
     symptoms: ['Usually nothing', 'Slightly higher fuel use on short trips'],
-    urgency: 'nextService'
+    urgency: 'soon'
   },
   catalyst: {
     meaning: 'Catalysts turn harmful gases into less harmful ones.',
@@ -85,7 +85,7 @@ export const FUEL_AND_EXHAUST_CATEGORIES = {
     meaning: 'Air is pumped into the exhaust after a cold start to warm the catalytic converter.',
     symptoms: ['Usually nothing', 'Pump noise after a cold start'],
     causes: ['Split or blocked air hose', 'Water in the pump'],
-    urgency: 'nextService'
+    urgency: 'soon'
   },
   fuelVapour: {
     meaning:
