@@ -1,4 +1,4 @@
 import { LoadingState } from '../../ui'
 
 export const GARAGE_SCREENS = { Garage: LoadingState }
-export const GARAGE_FORM_SCREENS = {}
+export const GARAGE_FORM_SCREENS = { VehicleForm: LoadingState }

@@ -11,5 +11,16 @@ export const CREATE_GARAGE = [
     vin TEXT,
     isActive INTEGER NOT NULL,
     createdAt INTEGER NOT NULL
+  )`,
+  `CREATE TABLE reminders (
+    id TEXT PRIMARY KEY,
+    vehicleId TEXT NOT NULL REFERENCES vehicles (id) ON DELETE CASCADE,
+    type TEXT NOT NULL CHECK (type IN ('oil', 'tires', 'brakes', 'inspection', 'other')),
+    label TEXT NOT NULL,
+    intervalDistance REAL,
+    intervalDays INTEGER,
+    lastOdometer REAL NOT NULL,
+    lastDate TEXT NOT NULL,
+    CHECK (intervalDistance IS NOT NULL OR intervalDays IS NOT NULL)
   )`
 ]
