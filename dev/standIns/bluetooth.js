@@ -1,6 +1,5 @@
 import { expandUuid } from '../../src/core/obd/link/gattProfiles'
 import { CodedError } from '../../src/tools/codedError'
-import { waitForDelay } from '../../src/tools/delay'
 import { createEmitter } from '../../src/tools/emitter'
 import { createElm327 } from './elm327'
 
@@ -118,10 +117,16 @@ export function createBluetoothStandIn({ clock }) {
     return stopScan
   }
 
-  async function connect(deviceId) {
+  async function connect(deviceId, signal) {
     await requestAccess()
     const isInRange = getDevicesInRange().some(device => device.id === deviceId)
-    await waitForDelay(clock, isInRange ? CONNECT_MS : CONNECT_TIMEOUT_MS)
+    await new Promise((resolve, reject) => {
+      const timerId = clock.setTimeout(resolve, isInRange ? CONNECT_MS : CONNECT_TIMEOUT_MS)
+      signal?.addEventListener('abort', () => {
+        clock.clearTimeout(timerId)
+        reject(new CodedError('cancelled'))
+      })
+    })
     await requestAccess()
     if (!isInRange) throw new CodedError('adapterNotFound', `deviceId ${deviceId} is not in range`)
 

@@ -8,6 +8,7 @@ import {
 import { detectFormat } from '../../../src/core/obd/decoders/detectFormat'
 import { combineMonitorStatuses } from '../../../src/core/obd/decoders/monitorStatus'
 import { isSupportMaskPid, PID } from '../../../src/core/obd/decoders/pids'
+import { MAX_REPLY_LENGTH } from '../../../src/core/obd/link/transport'
 import { formatHexByte } from '../../../src/core/obd/protocol/bytes'
 import { parseRequest, SERVICE } from '../../../src/core/obd/protocol/requests'
 import { listModuleIds } from '../../../src/core/obd/scan/completeness'
@@ -49,17 +50,23 @@ function findDecisiveRefusal({ error, refusals }, request) {
   return refusals.find(refusal => isCodeRequest(request) && !isUnsupportedRefusal(refusal))
 }
 
+function chooseFormat(replyText, command, statedFormat) {
+  const format = detectFormat(replyText, command, statedFormat) ?? statedFormat
+  // With headers on, a line that has none has lost its start.
+  return statedFormat.hasHeaders && !format.hasHeaders ? statedFormat : format
+}
+
 /** Decodes one recorded exchange into `{ codes, byEcu? }`, `{ value }` or `{ error, nrc? }`. */
 export function decodeCase({ command, raw, chunks, protocol = 'unknown', headers = false }) {
   const replyText = chunks?.join('') ?? raw
+  if (replyText.length > MAX_REPLY_LENGTH) return { error: 'BUFFER_FULL' }
   const request = parseRequest(command)
   if (!request) {
     const { value, error } = decodeAdapterReply(replyText, command)
     return error ? { error } : { value }
   }
 
-  const statedFormat = { protocol, hasHeaders: headers }
-  const format = detectFormat(replyText, command, statedFormat) ?? statedFormat
+  const format = chooseFormat(replyText, command, { protocol, hasHeaders: headers })
   const reply = decodeReply(replyText, command, format)
   const refusal = findDecisiveRefusal(reply, request)
   if (refusal) return { error: 'NEGATIVE_RESPONSE', nrc: refusal.nrc }

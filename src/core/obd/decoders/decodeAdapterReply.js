@@ -1,8 +1,9 @@
 import {
   findAdapterError,
   findAdapterVersion,
-  isEchoLine,
   isVersionCommand,
+  PROMPT,
+  removeEcho,
   splitLines
 } from '../protocol/lines'
 import { normaliseCommand } from '../protocol/requests'
@@ -12,7 +13,8 @@ const PROTOCOL_NUMBER = /^A?([0-9A-C])$/i
 
 /** Decodes the reply to an AT command into `{ value, error }`, one of which is null. */
 export function decodeAdapterReply(replyText, command) {
-  const lines = splitLines(replyText).filter(line => !isEchoLine(line, command))
+  if (!replyText.includes(PROMPT)) return { value: null, error: 'INCOMPLETE' }
+  const lines = removeEcho(splitLines(replyText), command)
 
   // A reset often prints noise, which may look like an error, before the version.
   const version = isVersionCommand(command) ? findAdapterVersion(lines) : null

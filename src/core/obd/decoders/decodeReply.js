@@ -2,8 +2,8 @@ import { formatHexByte } from '../protocol/bytes'
 import { parseFrames } from '../protocol/frames'
 import {
   findAdapterError,
-  isEchoLine,
   PROMPT,
+  removeEcho,
   selectFrameLines,
   splitLines
 } from '../protocol/lines'
@@ -99,7 +99,7 @@ function chooseError({ adapterError, isMalformed, answers, refusals, messages })
  */
 export function decodeReply(replyText, command, format) {
   const request = parseRequest(command)
-  const lines = splitLines(replyText).filter(line => !isEchoLine(line, command))
+  const lines = removeEcho(splitLines(replyText), command)
   const { messages, isDamaged } = assembleMessages(parseFrames(selectFrameLines(lines), format))
 
   const responses = messages.filter(message => isResponseTo(request, message))

@@ -39,7 +39,7 @@ export async function connectAdapter({ bluetooth, clock, adapterId, onStep, sign
     onStep?.('connecting')
     await bluetooth.requestAccess()
     assertNotAborted(signal)
-    connection = await bluetooth.connect(adapterId)
+    connection = await bluetooth.connect(adapterId, signal)
     return await openFirstAnsweringProfile(connection, { clock, onStep, signal })
   } catch (error) {
     await connection?.disconnect()

@@ -2,7 +2,7 @@ import { CodedError } from '../../../tools/codedError'
 import { decodeAdapterReply } from '../decoders/decodeAdapterReply'
 import { decodeReply, isBusDown } from '../decoders/decodeReply'
 import { detectFormat } from '../decoders/detectFormat'
-import { splitLines } from '../protocol/lines'
+import { PROMPT, splitLines } from '../protocol/lines'
 import { getProtocolByNumber } from '../protocol/protocols'
 import { TIMEOUT_MS } from './timeouts'
 import { sendAllowingTimeout } from './transport'
@@ -24,7 +24,7 @@ export async function resetAdapter(transport) {
     const replyText = await sendAllowingTimeout(transport, 'ATZ')
     const { value } = decodeAdapterReply(replyText, 'ATZ')
     if (value !== null) return value
-    hasPrompted ||= replyText !== ''
+    hasPrompted ||= replyText.includes(PROMPT)
   }
   if (hasPrompted) return null
   throw new CodedError('adapterNotFound', 'The device did not answer ATZ')
@@ -49,7 +49,8 @@ async function probeVehicle(transport, expectedFormat, timeoutMs) {
     if (format) return { format, replyText }
 
     const reply = decodeReply(replyText, SUPPORT_COMMAND, expectedFormat)
-    if (replyText === '' || reply.error === 'NO_DATA' || isBusDown(reply)) unansweredCount++
+    const isSilent = !replyText.includes(PROMPT) && reply.answers.length === 0
+    if (isSilent || reply.error === 'NO_DATA' || isBusDown(reply)) unansweredCount++
     if (unansweredCount === MAX_UNANSWERED_SUPPORT_ATTEMPTS) break
   }
   return null

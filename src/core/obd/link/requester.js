@@ -5,7 +5,7 @@ import { mayBeJ1850 } from '../protocol/protocols'
 import { sendAdapterCommand } from './initialiseAdapter'
 import { sendAllowingTimeout } from './transport'
 
-export const MAX_READ_ATTEMPTS = 4
+export const MAX_READ_ATTEMPTS = 5
 
 // J1850 modules built before 2002 need this long between requests.
 const J1850_REQUEST_GAP_MS = 100
@@ -17,7 +17,8 @@ const OUT_OF_SYNC_ERRORS = ['WRONG_RESPONSE', 'STOPPED']
  * decoded Reply. A timeout gives a damaged reply; only `connectionLost` rejects.
  */
 export function createRequester({ transport, clock, format }) {
-  const requestGapMs = mayBeJ1850(format.protocol) ? J1850_REQUEST_GAP_MS : 0
+  const needsGap = mayBeJ1850(format.protocol) || format.protocol === 'unknown'
+  const requestGapMs = needsGap ? J1850_REQUEST_GAP_MS : 0
   let earliestRequestTimeMs = clock.getMonotonicTimeMs() + requestGapMs
 
   /** The voltage drop of an engine start restarts some adapters, which turns their headers off. */

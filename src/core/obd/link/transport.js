@@ -13,8 +13,9 @@ import { getDefaultTimeoutMs, getTimeoutExtensionMs, TIMEOUT_MS } from './timeou
  * @property {() => Promise<void>} close
  */
 
+export const MAX_REPLY_LENGTH = 16384
+
 const MAX_CONSECUTIVE_TIMEOUTS = 3
-const MAX_REPLY_LENGTH = 16384
 const MAX_EXCHANGE_DURATION_MS = 60000
 const SYNC_COMMAND = 'ATI'
 const SYNC_IDLE_MS = 500
@@ -92,7 +93,10 @@ export function createObdTransport({ channel, clock }) {
     consecutiveTimeoutCount++
     if (consecutiveTimeoutCount >= MAX_CONSECUTIVE_TIMEOUTS) reportLoss()
     assertOpen(command)
-    throw new CodedError('timeout', `No reply to ${command} within timeoutMs ${timeoutMs}`)
+    const error = new CodedError('timeout', `No reply to ${command} within timeoutMs ${timeoutMs}`)
+    // What arrived for SYNC_COMMAND is the late reply to an earlier command.
+    error.partialReplyText = command === SYNC_COMMAND ? '' : buffer.slice(0, MAX_REPLY_LENGTH)
+    throw error
   }
 
   /**
@@ -128,6 +132,8 @@ export function createObdTransport({ channel, clock }) {
         const isExpected = text => isVersionCommand(command) || !hasAdapterVersion(text)
         const replyText = await exchange(command, timeoutMs, isExpected)
         consecutiveTimeoutCount = 0
+        // A bare prompt may be a stray one, with the reply still to come.
+        if (splitLines(replyText).length === 0) isInSync = false
         return replyText
       })
     },
@@ -143,12 +149,12 @@ export function createObdTransport({ channel, clock }) {
   }
 }
 
-/** As `transport.send`, but a timeout gives an empty reply, which decodes as INCOMPLETE. */
+/** As `transport.send`, but a timeout gives the text so far, which decodes as INCOMPLETE. */
 export async function sendAllowingTimeout(transport, command, timeoutMs) {
   try {
     return await transport.send(command, timeoutMs)
   } catch (error) {
-    if (error.code === 'timeout') return ''
+    if (error.code === 'timeout') return error.partialReplyText
     throw error
   }
 }

@@ -5,14 +5,19 @@ import { formatPidRequest, SERVICE } from '../protocol/requests'
 const MAX_BATCH_SIZE = 6
 const MAX_REPLY_COUNT = 9
 
-// An optimisation is abandoned after failing this many times in a row where a plain request worked.
+// An optimisation is abandoned after failing this many times where a plain request worked.
 const MAX_OPTIMISATION_FAILURES = 2
+
+function getAddress({ moduleId }) {
+  return parseInt(moduleId ?? '0', 16)
+}
 
 /**
  * Reads current values as fast as the adapter allows: up to six PIDs a request on CAN, and for a
  * single PID a reply count, which spares the adapter its wait for further modules.
  */
 export function createPidReader(session) {
+  let largestAnsweredBatchSize = 0
   let batchFailureCount = 0
   let replyCountFailureCount = 0
 
@@ -21,7 +26,7 @@ export function createPidReader(session) {
     const { answers, isDamaged } = await session.request(command, TIMEOUT_MS.liveRequest)
     // Modules answer in any order, and the lowest address, which is the engine's, takes precedence.
     const byDescendingAddress = [...answers]
-      .sort((first, second) => (first.moduleId ?? '').localeCompare(second.moduleId ?? ''))
+      .sort((first, second) => getAddress(first) - getAddress(second))
       .reverse()
     const entries = isDamaged ? [] : byDescendingAddress.flatMap(({ value }) => [...value])
     return { values: new Map(entries), isDamaged }
@@ -64,9 +69,9 @@ export function createPidReader(session) {
         else unansweredPids.push(pid)
       }
 
-      if (isBatch && values.size > 0) {
-        batchFailureCount = values.size > batchValueCount ? batchFailureCount + 1 : 0
-      }
+      // Once a batch of some size has worked, a failure at that size is the link's, not a refusal.
+      largestAnsweredBatchSize = Math.max(largestAnsweredBatchSize, batchValueCount)
+      if (isBatch && values.size > largestAnsweredBatchSize) batchFailureCount++
       return { values, unansweredPids }
     }
   }

@@ -67,10 +67,11 @@ function parseLegacyFrame(line, protocol) {
     (mayBeJ1850(protocol) && checkByte === computeJ1850Crc(bytes))
   if (!isIntact) return null
 
-  const [formatByte, , sourceAddress, ...rest] = bytes
-  // KWP's format byte 80 announces a separate length byte.
-  const data = formatByte === 0x80 ? rest.slice(1) : rest
-  return data.length > 0 ? { type: 'single', moduleId: formatHexByte(sourceAddress), data } : null
+  const [formatByte, , sourceAddress, ...data] = bytes
+  // KWP has the length in the format byte or, if that holds zero, in a byte of its own.
+  const dataLength = formatByte & 0x80 ? formatByte & 0x3f || data.shift() : data.length
+  if (data.length === 0 || data.length !== dataLength) return null
+  return { type: 'single', moduleId: formatHexByte(sourceAddress), data }
 }
 
 /** Without headers, a long CAN message is a line with its length, then lines `0:`, `1:` and on. */

@@ -19,6 +19,7 @@ const ADAPTER_ERRORS = [
 
 const PROGRESS_TEXT = /^(SEARCHING|BUS ?INIT(?![:. ]*ERROR)[:. ]*(OK)?|[. ])+/i
 const PRINTABLE_SPAN = /[!-~](.*[!-~])?/
+const FRAME_START = /^[0-9A-F]{2}/i
 const ADAPTER_VERSION = /ELM ?32\d|STN\d{4}|OBD.*V\d/i
 
 /** Splits a reply into lines, without NULs, noise at line ends, progress text or the prompt. */
@@ -31,8 +32,13 @@ export function splitLines(replyText) {
     .filter(line => line !== '')
 }
 
-export function isEchoLine(line, command) {
-  return normaliseCommand(line) === normaliseCommand(command)
+/** Removes the echo of `command`, which is a line of its own or, on some clones, starts a frame's. */
+export function removeEcho(lines, command) {
+  const echo = normaliseCommand(command)
+  const startsWithEcho = line => line.startsWith(echo) && FRAME_START.test(line.slice(echo.length))
+  return lines
+    .filter(line => normaliseCommand(line) !== echo)
+    .map((line, index) => (index === 0 && startsWithEcho(line) ? line.slice(echo.length) : line))
 }
 
 /** Returns the name of the error that the adapter reports in `lines`, or null. */

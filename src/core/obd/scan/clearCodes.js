@@ -11,11 +11,11 @@ const RESCAN_DELAY_MS = 1000
 
 /** Returns why 04 must not be sent now, or null. A vehicle that does not offer its speed passes. */
 async function checkSpeed(session) {
-  const isSupported = session.modules.isSupported(PID.speed)
+  const moduleCount = session.modules.getModuleIds(PID.speed).length
   try {
-    const reply = await requestWithRetry(session, '010D', isSupported ? 1 : 0)
+    const reply = await requestWithRetry(session, '010D', moduleCount)
     if (reply.answers.some(({ value }) => value.get(PID.speed) > 0)) return 'vehicleMoving'
-    return isRetryable(reply) || (isSupported && reply.error) ? 'speedUnknown' : null
+    return isRetryable(reply) ? 'speedUnknown' : null
   } catch (error) {
     if (error.code === 'connectionLost') return 'connectionLost'
     throw error

@@ -36,10 +36,13 @@ function findStatusProblems(session, statuses, { codes, answers, problems }) {
 export async function readStoredCodes(session) {
   const hasCountByte = isCanProtocol(session.protocol)
   let statuses = await readStatuses(session)
+  let hasRereadStatuses = false
 
   async function findProblems({ answers }) {
     const isStatusMissing = findMissingModuleIds(listModuleIds(answers), statuses).length > 0
-    if (isStatusMissing || findCountProblems({ statuses, answers, hasCountByte }).length > 0) {
+    const hasProblems = findCountProblems({ statuses, answers, hasCountByte }).length > 0
+    if ((isStatusMissing || hasProblems) && !hasRereadStatuses) {
+      hasRereadStatuses = true
       // The status may be the reply that lost a line, or a code may have been stored since.
       const newStatuses = await readStatuses(session)
       if (newStatuses.length >= statuses.length) statuses = newStatuses

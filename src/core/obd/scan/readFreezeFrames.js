@@ -55,9 +55,13 @@ function collectFrameValues(answers, moduleId) {
   )
 }
 
-/** @returns {Promise<{freezeFrames: import('..').FreezeFrame[], hasFailed: boolean}>} */
-export async function readFreezeFrames(session) {
-  const codeReply = await requestWithRetry(session, formatRequest([PID.freezeFrameCode]))
+/**
+ * Returns `{ freezeFrames, hasFailed }`. The question is repeated while fewer than
+ * `expectedAnswerCount` modules answer, so that a lost line is not taken for "no frame".
+ */
+export async function readFreezeFrames(session, expectedAnswerCount) {
+  const command = formatRequest([PID.freezeFrameCode])
+  const codeReply = await requestWithRetry(session, command, expectedAnswerCount)
   if (isRetryable(codeReply)) return { freezeFrames: [], hasFailed: true }
 
   const triggers = codeReply.answers

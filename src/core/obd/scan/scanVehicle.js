@@ -62,6 +62,11 @@ async function addUncountedCodes(scan, session, status, command) {
   return addCodeList(addProblems(scan, 'stored', storedProblems), status, list)
 }
 
+async function addFreezeFrames(scan, session) {
+  const expectedAnswerCount = scan.codes.length > 0 ? getStatusModuleIds(session).length : 0
+  return addDetails(scan, 'freezeFrame', await readFreezeFrames(session, expectedAnswerCount))
+}
+
 async function readVin(session) {
   const reply = await requestWithRetry(session, '0902')
   if (isRetryable(reply)) return { hasFailed: true }
@@ -88,8 +93,7 @@ const STEPS = Object.entries({
   stored: addStoredCodes,
   pending: (scan, session) => addUncountedCodes(scan, session, 'pending', '07'),
   permanent: (scan, session) => addUncountedCodes(scan, session, 'permanent', '0A'),
-  freezeFrame: async (scan, session) =>
-    addDetails(scan, 'freezeFrame', await readFreezeFrames(session)),
+  freezeFrame: addFreezeFrames,
   vin: async (scan, session) => addDetails(scan, 'vin', await readVin(session)),
   distances: async (scan, session) => addDetails(scan, 'distances', await readDistances(session))
 })
