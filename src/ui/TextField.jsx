@@ -27,23 +27,33 @@ export function TextField({ label, error, hint, suffix, style, ...inputProps }) 
   const styles = useStyles(createStyles)
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
-      <View style={styles.row}>
+      <View style={styles.box}>
         <TextInput
+          dense
           mode="outlined"
           aria-label={label}
+          accessibilityHint={error ?? hint}
           error={Boolean(error)}
           keyboardAppearance="dark"
           style={styles.input}
+          contentStyle={suffix && styles.textBeforeSuffix}
           {...inputProps}
         />
-        {Boolean(suffix) && <AppText tone="muted">{suffix}</AppText>}
+        {/* Paper's TextInput.Affix is invisible while the field is empty. */}
+        {Boolean(suffix) && (
+          <View style={styles.suffix}>
+            <AppText tone="muted">{suffix}</AppText>
+          </View>
+        )}
       </View>
     </FieldFrame>
   )
 }
 
-const createStyles = ({ colors, space }) => ({
+const createStyles = ({ colors, space, touchTarget }) => ({
   frame: { gap: space(0.5) },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space(1) },
-  input: { flex: 1, minWidth: 0, backgroundColor: colors.surface }
+  box: { justifyContent: 'center' },
+  input: { height: touchTarget, backgroundColor: colors.surface },
+  textBeforeSuffix: { paddingRight: space(6) },
+  suffix: { position: 'absolute', right: space(1.5), pointerEvents: 'none' }
 })

@@ -13,21 +13,25 @@ function getStatus(remaining, isInLastTenth) {
 }
 
 function getDistanceCountdown({ lastOdometer, intervalDistance }, odometer) {
-  const remaining = subtractDistances(lastOdometer + intervalDistance, odometer)
+  const dueAt = lastOdometer + intervalDistance
+  const remaining = subtractDistances(dueAt, odometer)
   const isInLastTenth = subtractDistances(remaining * DUE_SOON_DIVISOR, intervalDistance) <= 0
   return {
     kind: 'distance',
     status: getStatus(remaining, isInLastTenth),
+    dueAt,
     remaining,
     remainingFraction: remaining / intervalDistance
   }
 }
 
 function getTimeCountdown({ lastDate, intervalDays }, today) {
-  const remaining = countDaysBetween(today, addCalendarDays(lastDate, intervalDays))
+  const dueAt = addCalendarDays(lastDate, intervalDays)
+  const remaining = countDaysBetween(today, dueAt)
   return {
     kind: 'time',
     status: getStatus(remaining, remaining * DUE_SOON_DIVISOR <= intervalDays),
+    dueAt,
     remaining,
     remainingFraction: remaining / intervalDays
   }
@@ -42,9 +46,10 @@ function compareCountdowns(first, second) {
 
 /**
  * Returns `reminder` with its `status` and its `countdowns`, one for each interval and worst first.
- * A countdown's `remaining` is in the vehicle's unit or in days, and is negative when overdue.
+ * A countdown's `dueAt` is an odometer reading or a calendar day. Its `remaining` is in the
+ * vehicle's unit or in days, and is negative when overdue.
  */
-export function assessReminder(reminder, { odometer, today }) {
+function assessReminder(reminder, { odometer, today }) {
   const countdowns = []
   if (reminder.intervalDistance !== null) countdowns.push(getDistanceCountdown(reminder, odometer))
   if (reminder.intervalDays !== null) countdowns.push(getTimeCountdown(reminder, today))
