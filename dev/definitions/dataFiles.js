@@ -1,11 +1,14 @@
 import path from 'node:path'
 import { buildGenericDefinitions, buildGenericTraits } from './generic'
+import { buildMakeDefinitions, buildMakeTraits } from './makes'
 
 const DATA_DIRECTORY = path.resolve(__dirname, '../../src/data')
 
 const BUILDERS_BY_FILE_NAME = {
   'genericDefinitions.json': buildGenericDefinitions,
-  'genericTraits.json': buildGenericTraits
+  'genericTraits.json': buildGenericTraits,
+  'makeDefinitions.json': buildMakeDefinitions,
+  'makeTraits.json': buildMakeTraits
 }
 
 // One entry per line keeps diffs readable without the size of indented JSON.

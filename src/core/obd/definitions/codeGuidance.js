@@ -1,20 +1,34 @@
+import { getDerivedGuidance, getGuidanceForFault } from './derivedGuidance'
 import { findDefinition } from './describeCode'
 import { findMake } from './makes'
 
-async function findSpecificGuidance(code) {
+async function findMakeGuidance(code, family) {
+  const { default: makeTraits } = await import('../../../data/makeTraits.json')
+  const traits = makeTraits.find(entry => entry.code === code && entry.make === family)
+  return traits ? { ...(await getGuidanceForFault(traits)), isSpecific: false } : null
+}
+
+async function findGenericGuidance(code) {
   const { GUIDANCE_ENTRIES } = await import('../../../data/guidance')
   const entry = GUIDANCE_ENTRIES.find(({ codes }) => codes.includes(code))
-  if (!entry) return null
+  if (entry) {
+    const { meaning, symptoms, causes, urgency } = entry
+    return { meaning, symptoms, causes, urgency, isSpecific: true }
+  }
 
-  const { meaning, symptoms, causes, urgency } = entry
-  return { meaning, symptoms, causes, urgency, isSpecific: true }
+  const derivedGuidance = await getDerivedGuidance(code)
+  return derivedGuidance ? { ...derivedGuidance, isSpecific: false } : null
 }
 
 /**
  * Returns `{meaning, symptoms, causes, urgency, isSpecific}` for the definition that
  * `describeCode(code, makeText)` gives, or null. `causes` starts with the cheapest check.
+ * `isSpecific` is false for guidance that follows only from the part and the kind of fault.
  */
 export async function getCodeGuidance(code, makeText) {
-  const definition = await findDefinition(code, findMake(makeText))
-  return definition.source === 'generic' ? findSpecificGuidance(code) : null
+  const make = findMake(makeText)
+  const { source } = await findDefinition(code, make)
+  if (source === 'make') return findMakeGuidance(code, make.family)
+  if (source === 'generic') return findGenericGuidance(code)
+  return null
 }

@@ -1,15 +1,11 @@
 import { getCodeSystem, isManufacturerCode } from './codeFormat'
-import { findMake, getMakeKey } from './makes'
+import { findMake } from './makes'
 
 const UNKNOWN_DEFINITION = { description: 'Unknown code', source: 'unknown' }
 
-async function findMakeDefinition(code, make) {
+async function findMakeDefinition(code, family) {
   const { default: definitions } = await import('../../../data/makeDefinitions.json')
-  const candidates = definitions.filter(definition => definition.code === code)
-  return (
-    candidates.find(definition => definition.make === getMakeKey(make.name)) ??
-    candidates.find(definition => definition.make === make.family)
-  )
+  return definitions.find(definition => definition.code === code && definition.make === family)
 }
 
 async function findGenericDefinition(code) {
@@ -19,7 +15,7 @@ async function findGenericDefinition(code) {
 
 /** Returns the definition of `code` for `make` (a result of `findMake`), with its `source`. */
 export async function findDefinition(code, make) {
-  const makeDefinition = make && (await findMakeDefinition(code, make))
+  const makeDefinition = make && (await findMakeDefinition(code, make.family))
   if (makeDefinition) return { ...makeDefinition, source: 'make' }
 
   const genericDefinition = await findGenericDefinition(code)

@@ -1,5 +1,5 @@
-// Sister makes share engine computers, and therefore definitions. Makes that only share an owner
-// (Opel and GM, Mini and BMW, Hyundai and Kia) give the same codes other meanings and are absent.
+// Sister makes share one list of definitions. A common owner (Opel and GM, Mini and BMW, Hyundai
+// and Kia) does not guarantee common meanings, so those makes are absent.
 const MAKE_NAMES_BY_FAMILY = {
   bmw: ['BMW'],
   chrysler: ['Chrysler', 'Dodge', 'Jeep', 'Plymouth', 'Ram'],
@@ -39,8 +39,7 @@ function splitWords(text) {
   return unaccentedText.toLowerCase().match(/[a-z]+/g) ?? []
 }
 
-/** Returns the key of a make's own definitions: "skoda" for "Škoda". */
-export function getMakeKey(name) {
+function getMakeKey(name) {
   return splitWords(name).join('')
 }
 
