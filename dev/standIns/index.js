@@ -1,5 +1,6 @@
 import { createAppStateStandIn } from './appState'
 import { createBackgroundServiceStandIn } from './backgroundService'
+import { createBluetoothStandIn } from './bluetooth'
 import { createCameraStandIn } from './camera'
 import { createClockStandIn } from './clock'
 import { createCompassStandIn } from './compass'
@@ -49,6 +50,7 @@ export function createStandInDevice({
     location: createLocationStandIn({ clock }),
     compass: createCompassStandIn({ clock, screen }),
     motion: createMotionStandIn({ clock }),
+    bluetooth: createBluetoothStandIn({ clock }),
     camera: createCameraStandIn({ clock, files, appState, videoSource }),
     controls: { disk, ...writeGate.controls }
   }

@@ -1,0 +1,3 @@
+export * from './codeChanges'
+export * from './filing'
+export * from './scanRecord'

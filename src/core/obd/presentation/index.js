@@ -1,0 +1,6 @@
+export * from './findings'
+export * from './gaugeOrder'
+export * from './gaugeScale'
+export * from './gaugeUnits'
+export * from './report'
+export * from './scanText'

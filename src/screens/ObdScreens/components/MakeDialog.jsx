@@ -1,0 +1,49 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { findMake, MAKE_NAMES } from '../../../core/obd/definitions'
+import { getMakeKey } from '../../../core/obd/definitions/makes'
+import { formatDefinitionSet } from '../../../core/obd/presentation'
+import { AppDialog, SegmentedControl, TextField } from '../../../ui'
+
+const MAX_MAKE_LENGTH = 40
+
+function listSuggestions(makeText) {
+  const typedKey = getMakeKey(makeText)
+  if (typedKey === '' || findMake(makeText)) return []
+  return MAKE_NAMES.filter(name => getMakeKey(name).startsWith(typedKey))
+}
+
+/** Asks for the make of a car that is not in the garage. It may be left empty. */
+export function MakeDialog({ initialMake, onConfirm, onCancel }) {
+  const { t } = useTranslation()
+  const [make, setMake] = useState(initialMake)
+  return (
+    <AppDialog
+      isVisible
+      title={t('obd.vehicle.other')}
+      cancelLabel={t('common.back')}
+      confirmLabel={t('obd.vehicle.useMake')}
+      onConfirm={() => onConfirm(make)}
+      onCancel={onCancel}
+    >
+      <TextField
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="words"
+        returnKeyType="done"
+        maxLength={MAX_MAKE_LENGTH}
+        label={t('obd.vehicle.make')}
+        hint={formatDefinitionSet(t, make)}
+        value={make}
+        onChangeText={setMake}
+        onSubmitEditing={() => onConfirm(make)}
+      />
+      <SegmentedControl
+        label={t('obd.vehicle.suggestions')}
+        options={listSuggestions(make).map(name => ({ value: name, label: name }))}
+        onChange={setMake}
+      />
+    </AppDialog>
+  )
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { listCodes, listGoneCodes } from '../../../core/obd/history'
+import { groupFindings, listFindings, listIncompleteReasons } from '../../../core/obd/presentation'
+import { loadCodeChanges } from '../../../store/obd'
+import { useStyles } from '../../../styles/useStyles'
+import { AppText, Notice, Section, SectionHeading } from '../../../ui'
+import { useExplanations } from '../hooks/useExplanations'
+import { useStoredScans } from '../hooks/useStoredScans'
+import { CodeChips } from './CodeChips'
+import { FindingRow } from './FindingRow'
+import { ScanDetails } from './ScanDetails'
+import { ScanLimits } from './ScanLimits'
+import { VerdictPanel } from './VerdictPanel'
+
+// The list would otherwise scroll to keep its first row still when the verdict appears above it.
+const NO_SCROLL_ANCHOR = { disabled: true }
+
+const getItemKey = item => item.code ?? item.status
+const getItemType = item => (item.code ? 'finding' : 'heading')
+
+function IncompleteNotice({ result }) {
+  const { t } = useTranslation()
+  return (
+    <Notice tone="warning" title={t('obd.incomplete.title')}>
+      {[...listIncompleteReasons(t, result), t('obd.incomplete.advice')].map(text => (
+        <AppText key={text} variant="caption">
+          {text}
+        </AppText>
+      ))}
+    </Notice>
+  )
+}
+
+/**
+ * Shows the ScanRecord `scan` under `children`, described for `make`. While a scan runs, `scan` is
+ * null and `partialResult` has the codes read so far.
+ */
+export function ScanView({ scan, partialResult, make, listRef, children }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const styles = useStyles(createStyles)
+  const result = scan?.result ?? partialResult
+  const entries = result?.codes ?? []
+  const findings = listFindings(entries, useExplanations(listCodes(entries), make))
+  const changeByCode = useStoredScans(loadCodeChanges, scan).data ?? {}
+  const goneCodes = listGoneCodes(changeByCode)
+  const items = groupFindings(findings).flatMap(group => [
+    { status: group.status },
+    ...group.findings
+  ])
+
+  const renderItem = ({ item }) =>
+    item.code ? (
+      <FindingRow
+        finding={item}
+        change={changeByCode[item.code]}
+        onPress={() => navigation.navigate('CodeDetail', { finding: item, result })}
+      />
+    ) : (
+      <View style={styles.heading}>
+        <SectionHeading title={t(`obd.statuses.${item.status}.list`)} />
+        {item.status !== 'stored' && (
+          <AppText variant="caption" tone="muted">
+            {t(`obd.statuses.${item.status}.message`)}
+          </AppText>
+        )}
+      </View>
+    )
+
+  const header = (
+    <View style={styles.header}>
+      {children}
+      {scan && findings.every(finding => finding.explanation) && (
+        <VerdictPanel result={result} findings={findings} />
+      )}
+      {scan && !result.isComplete && <IncompleteNotice result={result} />}
+    </View>
+  )
+  const footer = scan && (
+    <View style={styles.footer}>
+      {findings.length === 0 && <ScanLimits result={result} />}
+      {goneCodes.length > 0 && (
+        <Section title={t('obd.changes.goneTitle')}>
+          <CodeChips codes={goneCodes} changeByCode={changeByCode} />
+        </Section>
+      )}
+      <ScanDetails scan={scan} />
+      {findings.length > 0 && <ScanLimits result={result} />}
+    </View>
+  )
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const createStyles = ({ space }) => ({
+  content: { paddingHorizontal: space(2) },
+  header: { gap: space(1) },
+  heading: { gap: space(0.5), paddingTop: space(2.5) },
+  footer: { gap: space(1.5), paddingVertical: space(1.5) }
+})
