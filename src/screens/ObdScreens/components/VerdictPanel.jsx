@@ -6,7 +6,6 @@ import { formatLampState, getVerdict } from '../../../core/obd/presentation'
 import { useStyles } from '../../../styles/useStyles'
 import { AppText, Icon, Panel } from '../../../ui'
 import { VERDICT_APPEARANCE } from '../appearance'
-import { UrgencyScale } from './UrgencyScale'
 
 export function VerdictPanel({ result, findings }) {
   const { t } = useTranslation()
