@@ -1,9 +1,9 @@
-import { VIDEO_BITS_PER_SECOND } from '../../src/core/dashcam/storageLimits'
 import { CodedError } from '../../src/tools/codedError'
 import { waitForDelay } from '../../src/tools/delay'
 import { createObservable } from './observable'
 
-const BYTES_PER_SECOND = VIDEO_BITS_PER_SECOND / 8
+const BITS_PER_SECOND = 5e6
+const BYTES_PER_SECOND = BITS_PER_SECOND / 8
 
 /** A finished video as the files stand-in stores it. It reports the size that a phone's would have. */
 export function createVideoFile(durationS, content = null) {
@@ -69,6 +69,7 @@ export function createCameraStandIn({ clock, files, appState, videoSource }) {
   return {
     fileExtension: 'webm',
     mimeType: 'video/webm',
+    bitsPerSecond: BITS_PER_SECOND,
     get canRecordInBackground() {
       return canRecordInBackground
     },

@@ -2,7 +2,6 @@ import { LOOP_BUDGET_MB_RANGE } from '../settings/settingsSchema'
 
 export const BYTES_PER_MB = 1e6
 export const SEGMENT_DURATION_S = 60
-export const VIDEO_BITS_PER_SECOND = 5e6
 
 const MIN_FREE_BYTES = 500 * BYTES_PER_MB
 const LOOP_BUDGET_STEPS_MB = [500, 1000, 2000, 4000, 8000, 16000, 32000, 64000]
@@ -17,8 +16,8 @@ export function getExcessBytes(loopBytes, loopBudgetMB) {
   return Math.max(0, loopBytes - loopBudgetMB * BYTES_PER_MB)
 }
 
-export function estimateLoopDurationS(loopBudgetMB) {
-  return (loopBudgetMB * BYTES_PER_MB * 8) / VIDEO_BITS_PER_SECOND
+export function estimateDurationS(sizeBytes, bitsPerSecond) {
+  return (sizeBytes * 8) / bitsPerSecond
 }
 
 /** Returns the next offered budget above (`direction` 1) or below (-1) `loopBudgetMB`. */

@@ -3,6 +3,7 @@ import { i18n } from '../../i18n'
 import { formatNumber } from '../../tools/formatting'
 
 const MB_PER_GB = 1000
+const NO_BREAK_SPACE = '\u00A0'
 
 /** Returns `{ value, unit }`. Sizes round up to a whole MB, so only an empty file reads "0 MB". */
 export function formatSize(sizeBytes) {
@@ -17,5 +18,14 @@ export function formatSize(sizeBytes) {
 
 export function formatSizeText(sizeBytes) {
   const { value, unit } = formatSize(sizeBytes)
-  return `${value} ${unit}`
+  return `${value}${NO_BREAK_SPACE}${unit}`
+}
+
+/** Formats as a video player does: "0:07", "12:30" or "1:02:03". */
+export function formatTimecode(durationS) {
+  const padNumber = value => String(value).padStart(2, '0')
+  const hours = Math.floor(durationS / 3600)
+  const minutes = Math.floor(durationS / 60) % 60
+  const seconds = padNumber(Math.floor(durationS) % 60)
+  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`
 }

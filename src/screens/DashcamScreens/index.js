@@ -1,3 +1,4 @@
-import { LoadingState } from '../../ui'
+import { ClipDetailScreen } from './ClipDetailScreen/ClipDetailScreen'
+import { DashcamScreen } from './DashcamScreen/DashcamScreen'
 
-export const DASHCAM_SCREENS = { Dashcam: LoadingState }
+export const DASHCAM_SCREENS = { Dashcam: DashcamScreen, ClipDetail: ClipDetailScreen }

@@ -8,6 +8,8 @@ export const dashcamSlice = createSlice({
      * @type {'stopped' | 'starting' | 'recording' | 'paused' | 'stopping'}
      */
     status: 'stopped',
+    /** The monotonic time at which `status` last changed. */
+    statusTimeMs: 0,
     /** Why the recorder is paused or has stopped: a key of `dashcam.problems`, or null. */
     problem: null,
     hasCameraAccess: false,
@@ -18,7 +20,8 @@ export const dashcamSlice = createSlice({
     clipsRevision: 0
   },
   reducers: {
-    setRecorderStatus(state, { payload: { status, problem = null } }) {
+    setRecorderStatus(state, { payload: { status, problem = null, timeMs } }) {
+      if (status !== state.status) state.statusTimeMs = timeMs
       state.status = status
       state.problem = problem
       if (problem === 'background') state.wasPausedInBackground = true

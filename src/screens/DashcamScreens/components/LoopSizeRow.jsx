@@ -4,13 +4,13 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import {
   BYTES_PER_MB,
-  estimateLoopDurationS,
+  estimateDurationS,
   getSteppedLoopBudget
 } from '../../../core/dashcam/storageLimits'
 import { LOOP_BUDGET_MB_RANGE } from '../../../core/settings/settingsSchema'
 import { changeLoopBudget, loadExcessBytes } from '../../../store/dashcam'
 import { selectSettings, updateSettings } from '../../../store/settings'
-import { AppDialog, StepperRow } from '../../../ui'
+import { AppDialog, StepperRow, useDevice } from '../../../ui'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatSizeText } from '../clipFormatting'
@@ -18,9 +18,11 @@ import { formatSizeText } from '../clipFormatting'
 export function LoopSizeRow() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const { camera } = useDevice()
   const { formatDuration } = useFormatters()
   const { loopBudgetMB } = useSelector(selectSettings)
   const [pendingChange, setPendingChange] = useState(null)
+  const loopBudgetBytes = loopBudgetMB * BYTES_PER_MB
 
   const [stepBudget] = useAsyncAction(async direction => {
     const budgetMB = getSteppedLoopBudget(loopBudgetMB, direction)
@@ -39,10 +41,10 @@ export function LoopSizeRow() {
       <StepperRow
         title={t('dashcam.settings.loopSize')}
         subtitle={t('dashcam.settings.loopSizeHint', {
-          duration: formatDuration(estimateLoopDurationS(loopBudgetMB))
+          duration: formatDuration(estimateDurationS(loopBudgetBytes, camera.bitsPerSecond))
         })}
         value={loopBudgetMB}
-        valueText={formatSizeText(loopBudgetMB * BYTES_PER_MB)}
+        valueText={formatSizeText(loopBudgetBytes)}
         range={LOOP_BUDGET_MB_RANGE}
         onStep={stepBudget}
       />

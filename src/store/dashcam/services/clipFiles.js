@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit'
 
 import { parseClipStartTime } from '../../../core/dashcam/clipFileName'
+import { estimateDurationS } from '../../../core/dashcam/storageLimits'
 
 /** The operations that keep a clip's file and its row in agreement. */
 export function createClipFiles({ device, repositories }) {
@@ -9,7 +10,10 @@ export function createClipFiles({ device, repositories }) {
   async function readFileDetails(path) {
     const sizeBytes = await files.getFileSize('clips', path)
     if (sizeBytes === null) return { state: 'missing', sizeBytes: 0, durationS: 0 }
-    const durationS = await camera.readVideoDuration(files.getPath('clips', path))
+    const durationS = await camera
+      .readVideoDuration(files.getPath('clips', path))
+      // A failed read does not show that the file is damaged.
+      .catch(() => estimateDurationS(sizeBytes, camera.bitsPerSecond))
     if (durationS === null) return { state: 'damaged', sizeBytes, durationS: 0 }
     return { state: 'complete', sizeBytes, durationS: Math.max(1, Math.round(durationS)) }
   }

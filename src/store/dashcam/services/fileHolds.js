@@ -3,13 +3,13 @@ export function createFileHolds() {
   const holds = new Set()
   return {
     /** Returns the function that releases this hold. A file can have several. */
-    acquire(path) {
-      const hold = { path }
+    acquire(...paths) {
+      const hold = { paths }
       holds.add(hold)
       return () => {
         holds.delete(hold)
       }
     },
-    getHeldPaths: () => [...holds].map(hold => hold.path)
+    getHeldPaths: () => [...holds].flatMap(hold => hold.paths)
   }
 }

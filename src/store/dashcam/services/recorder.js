@@ -2,17 +2,18 @@ import { i18n } from '../../../i18n'
 import { createSerialQueue } from '../../../tools/serialQueue'
 import { showToast } from '../../app'
 import {
+  selectHasCameraAccess,
   selectRecorderProblem,
   selectRecorderStatus,
   setCameraAccess,
   setRecorderStatus
 } from '../dashcamSlice'
 import { createCameraSession } from './cameraSession'
-import { acquireRecordingResources } from './recordingResources'
+import { createRecordingResources } from './recordingResources'
 import { createSegmentChain } from './segmentChain'
 import { createSegmentWriter } from './segmentWriter'
 
-const RETRY_DELAY_MS = 2000
+const RETRY_DELAY_MS = 1000
 
 /**
  * Every event (a tap, the end of a segment, a change of app state) updates the requested state and
@@ -25,20 +26,33 @@ export function createRecorder(context) {
   const session = createCameraSession(device)
   const segmentWriter = createSegmentWriter(context)
   const segments = createSegmentChain({ ...context, segmentWriter, onSegmentEnd: handleSegmentEnd })
+  const resources = createRecordingResources({
+    ...context,
+    onImpact: segments.lockForImpact,
+    onStop: stop
+  })
   let isRecordingRequested = false
   let isPreviewVisible = false
   let segmentError = null
   let retryTimerId = null
-  let releaseResources = null
   let unsubscribeFromAppState = null
 
   const getStatus = () => selectRecorderStatus(getState())
-  const setStatus = (status, problem) => dispatch(setRecorderStatus({ status, problem }))
   const queueUpdate = () => enqueue(applyRequestedState)
+
+  function setStatus(status, problem) {
+    dispatch(setRecorderStatus({ status, problem, timeMs: clock.getMonotonicTimeMs() }))
+    if (isRecordingRequested) resources.updateNotification({ isPaused: status === 'paused' })
+  }
 
   function handleSegmentEnd(error) {
     segmentError = error
     queueUpdate()
+  }
+
+  function updateCameraAccess() {
+    const hasAccess = camera.hasAccess()
+    if (hasAccess !== selectHasCameraAccess(getState())) dispatch(setCameraAccess(hasAccess))
   }
 
   function getRequestedMode(shouldRecord) {
@@ -84,8 +98,7 @@ export function createRecorder(context) {
 
   async function finishStopping() {
     await segmentWriter.waitForWrites()
-    await releaseResources?.()
-    releaseResources = null
+    await resources.release()
     segments.reset()
     setStatus('stopped', selectRecorderProblem(getState()))
   }
@@ -102,9 +115,9 @@ export function createRecorder(context) {
   async function applyRequestedState() {
     clock.clearTimeout(retryTimerId)
     updateAppStateSubscription()
+    updateCameraAccess()
     await updateCamera().catch(handleCameraError)
     segments.finishRollover()
-    dispatch(setCameraAccess(camera.hasAccess()))
     if (getStatus() === 'stopping' && !segments.hasOpenSegment()) await finishStopping()
   }
 
@@ -116,8 +129,7 @@ export function createRecorder(context) {
     if (getStatus() !== 'starting' || isRecordingRequested) return
     if (hasAccess) {
       isRecordingRequested = true
-      const handlers = { onImpact: segments.lockForImpact, onStop: stop }
-      releaseResources = acquireRecordingResources(context, handlers)
+      resources.acquire()
     } else {
       setStatus('stopped', 'permissionDenied')
     }
@@ -142,7 +154,7 @@ export function createRecorder(context) {
 
     setPreviewVisible(isVisible) {
       isPreviewVisible = isVisible
-      dispatch(setCameraAccess(camera.hasAccess()))
+      updateCameraAccess()
       return queueUpdate()
     },
 

@@ -3,33 +3,50 @@ import { i18n } from '../../../i18n'
 import { selectSettings } from '../../settings'
 import { markImpactSensorMissing } from '../dashcamSlice'
 
-/**
- * Acquires what a recording needs besides the camera: the accelerometer, the screen and the
- * foreground service. Returns the async function that releases them.
- */
-export function acquireRecordingResources(context, { onImpact, onStop }) {
-  const { device, services, dispatch, getState } = context
+/** What a recording needs besides the camera: the accelerometer, the screen and the service. */
+export function createRecordingResources({
+  device,
+  services,
+  dispatch,
+  getState,
+  onImpact,
+  onStop
+}) {
+  const { backgroundTasks, keepAwake } = services
+  let stopWatchingAcceleration = null
+  let shownDescription = null
 
-  const stopWatchingAcceleration = device.motion.watchAcceleration({
-    onSample(magnitudeG) {
-      if (isImpact(magnitudeG, selectSettings(getState()).impactG)) onImpact()
+  function handleSample(magnitudeG) {
+    if (isImpact(magnitudeG, selectSettings(getState()).impactG)) onImpact()
+  }
+
+  function updateNotification({ isPaused }) {
+    const description = i18n.t(`dashcam.notification.${isPaused ? 'paused' : 'recording'}`)
+    if (description === shownDescription) return
+    shownDescription = description
+    const stopLabel = i18n.t('dashcam.notification.stop')
+    // Without the service, recording works in the foreground and reports a lost camera outside it.
+    backgroundTasks.startTask({ type: 'camera', description, stopLabel, onStop }).catch(() => {})
+  }
+
+  return {
+    updateNotification,
+
+    acquire() {
+      stopWatchingAcceleration = device.motion.watchAcceleration({
+        onSample: handleSample,
+        onError: () => dispatch(markImpactSensorMissing())
+      })
+      keepAwake.acquire('dashcam')
+      updateNotification({ isPaused: false })
     },
-    onError: () => dispatch(markImpactSensorMissing())
-  })
-  services.keepAwake.acquire('dashcam')
-  // Without the service, recording works in the foreground and reports a lost camera outside it.
-  services.backgroundTasks
-    .startTask({
-      type: 'camera',
-      description: i18n.t('dashcam.notification.description'),
-      stopLabel: i18n.t('dashcam.notification.stop'),
-      onStop
-    })
-    .catch(() => {})
 
-  return async function releaseResources() {
-    stopWatchingAcceleration()
-    services.keepAwake.release('dashcam')
-    await services.backgroundTasks.stopTask('camera').catch(() => {})
+    async release() {
+      stopWatchingAcceleration?.()
+      stopWatchingAcceleration = null
+      shownDescription = null
+      keepAwake.release('dashcam')
+      await backgroundTasks.stopTask('camera').catch(() => {})
+    }
   }
 }

@@ -12,34 +12,36 @@ const MIN_SEGMENT_DURATION_MS = 1000
 export function createSegmentWriter({ device, repositories, fileHolds, clipLibrary, dispatch }) {
   const { clock } = device
   const enqueue = createSerialQueue()
-  const pendingWrites = []
+  const rowWrites = []
+  // These also read the file, which must never delay or block a lock in `rowWrites`.
+  const completionWrites = []
   let retryTimerId = null
 
-  function removeFirstWrite() {
-    pendingWrites.shift().releaseFunctions.forEach(releaseFile => releaseFile())
+  async function runNextWrite() {
+    const pendingWrites = rowWrites.length > 0 ? rowWrites : completionWrites
+    await pendingWrites[0].write()
+    pendingWrites.shift().releaseFiles()
   }
 
   async function flushWrites() {
     clock.clearTimeout(retryTimerId)
     try {
-      while (pendingWrites.length > 0) {
-        await pendingWrites[0].write()
-        removeFirstWrite()
-      }
+      while (rowWrites.length + completionWrites.length > 0) await runNextWrite()
+      dispatch(setHasFailedWrites(false))
     } catch {
       retryTimerId = clock.setTimeout(() => enqueue(flushWrites), RETRY_DELAY_MS)
+      dispatch(setHasFailedWrites(true))
     }
-    dispatch(setHasFailedWrites(pendingWrites.length > 0))
   }
 
-  function addWrite(clips, write) {
-    pendingWrites.push({ write, releaseFunctions: clips.map(clip => fileHolds.acquire(clip.path)) })
+  function addWrite(pendingWrites, clips, write) {
+    pendingWrites.push({ write, releaseFiles: fileHolds.acquire(...clips.map(clip => clip.path)) })
     enqueue(flushWrites)
   }
 
   return {
     insertClip(clip) {
-      addWrite([clip], async () => {
+      addWrite(rowWrites, [clip], async () => {
         await repositories.clips.insertClip(clip)
         dispatch(markClipsChanged())
       })
@@ -47,7 +49,7 @@ export function createSegmentWriter({ device, repositories, fileHolds, clipLibra
 
     lockClips(clips) {
       const clipIds = clips.map(clip => clip.id)
-      addWrite(clips, async () => {
+      addWrite(rowWrites, clips, async () => {
         await repositories.clips.setLockReason(clipIds, 'impact')
         dispatch(markClipsChanged())
       })
@@ -55,7 +57,7 @@ export function createSegmentWriter({ device, repositories, fileHolds, clipLibra
 
     completeSegment({ clip, startTimeMs, endTimeMs }) {
       const isTooShort = endTimeMs - startTimeMs < MIN_SEGMENT_DURATION_MS
-      addWrite([clip], async () => {
+      addWrite(completionWrites, [clip], async () => {
         await clipLibrary.refreshClip(clip.id, isTooShort ? ['missing', 'damaged'] : ['missing'])
         // Not awaited: a lock must not wait for the clean-up.
         clipLibrary.enforceBudget()
@@ -69,7 +71,8 @@ export function createSegmentWriter({ device, repositories, fileHolds, clipLibra
     discardWrites: () =>
       enqueue(() => {
         clock.clearTimeout(retryTimerId)
-        while (pendingWrites.length > 0) removeFirstWrite()
+        const discardedWrites = [...rowWrites.splice(0), ...completionWrites.splice(0)]
+        discardedWrites.forEach(({ releaseFiles }) => releaseFiles())
       })
   }
 }

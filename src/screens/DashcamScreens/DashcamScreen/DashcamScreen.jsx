@@ -1,0 +1,76 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { loadClips, setPreviewVisible } from '../../../store/dashcam'
+import { useStyles } from '../../../styles/useStyles'
+import { ScreenLayout } from '../../components/ScreenLayout'
+import { LoopSizeRow } from '../components/LoopSizeRow'
+import { useClipData } from '../hooks/useClipData'
+import { ClipListPlaceholder } from './components/ClipListPlaceholder'
+import { ClipRow } from './components/ClipRow'
+import { RecordButton } from './components/RecordButton'
+import { BackgroundNotice, RecorderNotices } from './components/RecorderNotices'
+import { StorageMeter } from './components/StorageMeter'
+import { Viewfinder } from './components/Viewfinder'
+
+const PAGE_SIZE = 100
+// Following a row that moves when it is locked would scroll the preview away.
+const SCROLL_ANCHORING = { disabled: true }
+
+export function DashcamScreen() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const styles = useStyles(createStyles)
+  const [limit, setLimit] = useState(PAGE_SIZE)
+  const { status, data, reload } = useClipData(
+    useCallback(() => dispatch(loadClips(limit)), [dispatch, limit])
+  )
+  const clips = data?.clips ?? []
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(setPreviewVisible(true))
+      return () => dispatch(setPreviewVisible(false))
+    }, [dispatch])
+  )
+
+  function loadNextPage() {
+    if (clips.length === limit) setLimit(limit + PAGE_SIZE)
+  }
+
+  return (
+    <ScreenLayout title={t('dashcam.title')} body="fixed" footer={<RecordButton />}>
+      <FlashList
+        data={clips}
+        keyExtractor={clip => clip.id}
+        renderItem={({ item, index }) => (
+          <ClipRow clip={item} isFirstInGroup={item.locked !== clips[index - 1]?.locked} />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <RecorderNotices />
+            <Viewfinder />
+            <View>
+              <StorageMeter {...data?.usage} />
+              <LoopSizeRow />
+            </View>
+            <BackgroundNotice />
+          </View>
+        }
+        ListEmptyComponent={<ClipListPlaceholder status={status} onRetry={reload} />}
+        onEndReached={loadNextPage}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.list}
+      />
+    </ScreenLayout>
+  )
+}
+
+const createStyles = ({ space }) => ({
+  list: { paddingHorizontal: space(2) },
+  header: { gap: space(2) }
+})

@@ -1,0 +1,28 @@
+import { useWindowDimensions, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+
+import { useStyles } from '../../../styles/useStyles'
+
+const ASPECT_RATIO = 16 / 9
+
+/** A 16:9 frame that a video fills. Other children are centred, and large text makes it taller. */
+export function VideoFrame({ children }) {
+  const { space } = useTheme()
+  const styles = useStyles(createStyles)
+  const frameWidth = useWindowDimensions().width - space(4)
+  return <View style={[styles.frame, { minHeight: frameWidth / ASPECT_RATIO }]}>{children}</View>
+}
+
+const createStyles = ({ colors, space, roundness }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space(1),
+    padding: space(2),
+    overflow: 'hidden',
+    backgroundColor: colors.black,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: roundness
+  }
+})
