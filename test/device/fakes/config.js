@@ -1,0 +1,2 @@
+// Fake of react-native-config: the variables of .env, which a test assigns.
+export default {}
