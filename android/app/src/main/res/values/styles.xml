@@ -1,9 +1,15 @@
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <style name="AppTheme" parent="Theme.EdgeToEdge">
+        <item name="colorAccent">@color/app_accent</item>
+        <item name="enforceNavigationBarContrast">false</item>
+        <!-- Fields draw their own outline, and AppCompat's default drawable can crash a TextInput. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
+        <item name="android:windowBackground">@color/app_background</item>
+        <item name="android:windowLightStatusBar">false</item>
     </style>
 
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:navigationBarColor">@color/app_background</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
 </resources>
