@@ -11,6 +11,7 @@ const WORDINGS_BY_CLASS = {
     current: 'current fault',
     signalFault: 'signal fault',
     shorted: 'short circuit',
+    brokenOrShorted: 'break or short in the circuit',
     resistance: 'resistance outside the expected range',
     deployment: 'firing circuit fault',
     circuitRange: 'circuit outside its expected range',
@@ -32,25 +33,30 @@ const WORDINGS_BY_CLASS = {
     voltageLow: 'circuit voltage too low',
     controlLow: 'control circuit voltage too low',
     supplyLow: 'supply voltage too low',
-    shortToGround: 'short circuit to earth'
+    shortToGround: 'short circuit to earth',
+    brokenOrShortToGround: 'break in the circuit or short to earth'
   },
   circuitHigh: {
     high: 'signal too high',
     voltageHigh: 'circuit voltage too high',
     controlHigh: 'control circuit voltage too high',
     supplyHigh: 'supply voltage too high',
-    shortToBattery: 'short circuit to battery positive'
+    shortToBattery: 'short circuit to battery positive',
+    brokenOrShortToBattery: 'break in the circuit or short to battery positive'
   },
   intermittent: {
     intermittent: 'fault that comes and goes',
     circuitIntermittent: 'circuit fault that comes and goes',
     controlIntermittent: 'control circuit fault that comes and goes',
     erratic: 'signal drops out or jumps about',
+    intermittentLow: 'signal too low at times',
+    intermittentHigh: 'signal too high at times',
     unstable: 'voltage unsteady'
   },
   implausible: {
     range: 'signal outside the expected range',
     outOfRange: 'outside the expected range',
+    selfTest: 'outside the expected range during a self-test',
     stuckLow: 'reading is stuck low',
     stuckHigh: 'reading is stuck high',
     endStop: 'wrong reading at an end stop',
@@ -199,7 +205,8 @@ const WORDINGS_BY_CLASS = {
     wiresShorted: 'its two wires are shorted together'
   },
   lampRequest: {
-    lampRequest: 'has a fault of its own and asked for the check-engine light'
+    lampRequest: 'has a fault of its own and asked for the check-engine light',
+    storedCodes: 'holds fault codes of its own'
   },
   general: {
     fault: 'fault reported',
