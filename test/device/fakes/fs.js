@@ -25,13 +25,13 @@ function assertExists(path) {
 
 const describePath = path => ({
   name: posix.basename(path),
-  size: files.get(path)?.size ?? 0,
+  size: files.get(path)?.length ?? 0,
   isFile: () => files.has(path)
 })
 
-function storeFile(path, file) {
+function storeFile(path, bytes) {
   assertExists(posix.dirname(path))
-  files.set(path, file)
+  files.set(path, Buffer.from(bytes))
 }
 
 export default {
@@ -59,7 +59,12 @@ export default {
       .map(describePath)
   },
 
-  writeFile: async (path, text) => storeFile(path, { size: Buffer.byteLength(text) }),
+  async read(path, length, position, encoding = 'utf8') {
+    assertExists(path)
+    return files.get(path).toString(encoding, position, position + length)
+  },
+
+  writeFile: async (path, text) => storeFile(path, Buffer.from(text)),
 
   async unlink(rootPath) {
     assertExists(rootPath)
@@ -81,7 +86,7 @@ export const fsFake = {
     isDiskFull = false
     isReadOnly = false
   },
-  /** Writes `{ size, … }` at `path`, as another native library would. */
+  /** Writes `bytes` at `path`, as another native library would. */
   storeFile,
   getFile: path => files.get(path),
   listFilePaths: () => [...files.keys()],

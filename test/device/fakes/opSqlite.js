@@ -7,10 +7,10 @@ import { fsFake } from './fs'
 
 export function open({ name, location }) {
   const path = posix.join(location, name)
-  const { bytes } = fsFake.getFile(path) ?? {}
+  const bytes = Uint8Array.from(fsFake.getFile(path) ?? [])
   const opening = initSqlJs().then(sqlJs => new sqlJs.Database(bytes))
-  fsFake.storeFile(path, { bytes })
-  fsFake.storeFile(`${path}-wal`, {})
+  fsFake.storeFile(path, bytes)
+  fsFake.storeFile(`${path}-wal`, [])
 
   return {
     async execute(sql, params) {
@@ -23,7 +23,7 @@ export function open({ name, location }) {
 
     async close() {
       const database = await opening
-      fsFake.storeFile(path, { bytes: database.export() })
+      fsFake.storeFile(path, database.export())
       database.close()
     }
   }
