@@ -16,4 +16,4 @@ export const CLEAR_OUTCOME_APPEARANCE = {
   unknown: { tone: 'warning', icon: 'help-circle-outline' }
 }
 
-export const CHANGE_TONES = { new: 'warning', back: 'warning', gone: 'accent' }
+export const CHANGE_TONES = { new: 'warning', back: 'warning', unmarked: 'muted', gone: 'accent' }

@@ -2,14 +2,21 @@ import { createSelector, createSlice } from '@reduxjs/toolkit'
 
 import { createOtherCarChoice, createVehicleChoice } from '../../core/obd/history'
 import { selectActiveVehicle } from '../garage'
+import { linkActions } from './linkSlice'
 
-const NO_CURRENT_SCAN = { currentScan: null, clearResult: null, vinConflictChoice: null }
+const NO_CURRENT_SCAN = {
+  currentScan: null,
+  isFromEarlierLink: false,
+  clearResult: null,
+  vinConflictChoice: null
+}
 
 export const scansSlice = createSlice({
   name: 'scans',
   initialState: {
     /** The ScanRecord on the Fault Codes screen. It outlasts the link. */
     currentScan: null,
+    isFromEarlierLink: false,
     /** The `{ outcome, notSentReason, modules, hasRescan }` of the clear that led to it. */
     clearResult: null,
     /** The VehicleChoice that its VIN contradicts, until the user says which car it is. */
@@ -67,13 +74,18 @@ export const scansSlice = createSlice({
     failWrite(state) {
       state.hasWriteFailed = true
     }
-  }
+  },
+  extraReducers: builder =>
+    builder.addCase(linkActions.setConnected, state => {
+      state.isFromEarlierLink = true
+    })
 })
 
 export const scansActions = scansSlice.actions
 export const { dismissScan, dismissVinQuestion } = scansActions
 
 export const selectCurrentScan = state => state.scans.currentScan
+export const selectIsScanFromEarlierLink = state => state.scans.isFromEarlierLink
 export const selectScanProgress = state => state.scans.scanProgress
 export const selectClearStep = state => state.scans.clearStep
 export const selectClearResult = state => state.scans.clearResult

@@ -57,3 +57,14 @@ export function markCodeChanges(scans) {
 export function listGoneCodes(changeByCode) {
   return Object.keys(changeByCode).filter(code => changeByCode[code] === 'gone')
 }
+
+/** Returns `[{change, codes}]` for a scan's `codes` and its gone ones. Others are `unmarked`. */
+export function groupCodesByChange(codes, changeByCode) {
+  const allCodes = [...codes, ...listGoneCodes(changeByCode)]
+  return ['new', 'back', 'unmarked', 'gone']
+    .map(change => ({
+      change,
+      codes: allCodes.filter(code => (changeByCode[code] ?? 'unmarked') === change)
+    }))
+    .filter(group => group.codes.length > 0)
+}

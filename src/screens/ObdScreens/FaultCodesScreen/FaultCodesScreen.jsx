@@ -20,6 +20,7 @@ import { ShareReportAction } from '../components/ShareReportAction'
 import { WriteFailureNotice } from '../components/WriteFailureNotice'
 import { DataLossDialog } from './components/ClearDialogs'
 import { ClearResultNotice } from './components/ClearResultNotice'
+import { EarlierLinkNotice } from './components/EarlierLinkNotice'
 import { ProgressPanel } from './components/ProgressPanel'
 import { ScanButtons } from './components/ScanButtons'
 import { ScanVehicle } from './components/ScanVehicle'
@@ -65,7 +66,12 @@ export function FaultCodesScreen({ navigation }) {
       footer={isConnected ? <ScanButtons scan={currentScan} isBusy={isBusy} /> : <LinkBanner />}
     >
       {hasStarted ? (
-        <ScanView scan={scan} partialResult={progress?.scan} make={choice.make} listRef={listRef}>
+        <ScanView
+          scan={isBusy ? null : scan}
+          partialResult={scan?.result ?? progress.scan}
+          make={choice.make}
+          listRef={listRef}
+        >
           {vehicle}
           {progress && (
             <ProgressPanel
@@ -81,6 +87,7 @@ export function FaultCodesScreen({ navigation }) {
               fraction={FRACTION_BY_CLEAR_STEP[clearStep]}
             />
           )}
+          {!isBusy && <EarlierLinkNotice scan={scan} />}
           {scan && <ClearResultNotice scan={scan} />}
           {!isBusy && <WriteFailureNotice />}
         </ScanView>

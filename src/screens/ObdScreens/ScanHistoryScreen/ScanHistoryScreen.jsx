@@ -48,6 +48,7 @@ export function ScanHistoryScreen({ navigation, route }) {
             onChoose={historyId => navigation.setParams({ historyId })}
           />
         }
+        ListHeaderComponentStyle={styles.header}
         contentContainerStyle={styles.list}
       />
     )
@@ -60,4 +61,7 @@ export function ScanHistoryScreen({ navigation, route }) {
   )
 }
 
-const createStyles = ({ space }) => ({ list: { paddingHorizontal: space(2) } })
+const createStyles = ({ space }) => ({
+  list: { paddingHorizontal: space(2) },
+  header: { gap: space(1), paddingBottom: space(1) }
+})

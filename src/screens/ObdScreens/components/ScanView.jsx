@@ -10,7 +10,6 @@ import { useStyles } from '../../../styles/useStyles'
 import { AppText, Notice, Section, SectionHeading } from '../../../ui'
 import { useExplanations } from '../hooks/useExplanations'
 import { useStoredScans } from '../hooks/useStoredScans'
-import { CodeChips } from './CodeChips'
 import { FindingRow } from './FindingRow'
 import { ScanDetails } from './ScanDetails'
 import { ScanLimits } from './ScanLimits'
@@ -36,8 +35,8 @@ function IncompleteNotice({ result }) {
 }
 
 /**
- * Shows the ScanRecord `scan` under `children`, described for `make`. While a scan runs, `scan` is
- * null and `partialResult` has the codes read so far.
+ * Shows the ScanRecord `scan` under `children`, described for `make`. While a scan or a clear runs,
+ * `scan` is null and only the codes of `partialResult` are listed.
  */
 export function ScanView({ scan, partialResult, make, listRef, children }) {
   const { t } = useTranslation()
@@ -85,7 +84,9 @@ export function ScanView({ scan, partialResult, make, listRef, children }) {
       {findings.length === 0 && <ScanLimits result={result} />}
       {goneCodes.length > 0 && (
         <Section title={t('obd.changes.goneTitle')}>
-          <CodeChips codes={goneCodes} changeByCode={changeByCode} />
+          <AppText variant="figure" tone="muted">
+            {goneCodes.join(', ')}
+          </AppText>
         </Section>
       )}
       <ScanDetails scan={scan} />
