@@ -2,16 +2,16 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { findMake, MAKE_NAMES } from '../../../core/obd/definitions'
-import { getMakeKey } from '../../../core/obd/definitions/makes'
 import { formatDefinitionSet } from '../../../core/obd/presentation'
 import { AppDialog, SegmentedControl, TextField } from '../../../ui'
 
 const MAX_MAKE_LENGTH = 40
 
 function listSuggestions(makeText) {
-  const typedKey = getMakeKey(makeText)
-  if (typedKey === '' || findMake(makeText)) return []
-  return MAKE_NAMES.filter(name => getMakeKey(name).startsWith(typedKey))
+  const prefix = makeText.trim()
+  if (prefix === '' || findMake(makeText)) return []
+  const collator = new Intl.Collator('en', { sensitivity: 'base' })
+  return MAKE_NAMES.filter(name => collator.compare(name.slice(0, prefix.length), prefix) === 0)
 }
 
 /** Asks for the make of a car that is not in the garage. It may be left empty. */
