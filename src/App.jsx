@@ -12,6 +12,7 @@ import { ToastHost } from './screens/components/ToastHost'
 import { LaunchGate } from './screens/navigation/LaunchGate'
 import { createAppStore } from './store'
 import { launchApp, watchNetwork } from './store/app'
+import { stopRecording } from './store/dashcam'
 import { selectGlowColor } from './store/settings'
 import { createTheme } from './styles/theme'
 import { DeviceContext } from './ui'
@@ -48,6 +49,8 @@ export function App({ device }) {
   const [store] = useState(() => getLaunchedStore(device))
 
   useEffect(() => store.dispatch(watchNetwork()), [store])
+  // The camera cannot outlive the activity, so the dashcam stops with this tree.
+  useEffect(() => () => store.dispatch(stopRecording()), [store])
 
   return (
     <DeviceContext value={device}>

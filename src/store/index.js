@@ -57,12 +57,12 @@ export function createAppStore(device) {
     keepAwake: createKeepAwake(device.screen),
     backgroundTasks: createBackgroundTasks(device.backgroundService)
   })
-  const { dispatch, getState } = store
+  const { dispatch, getState, subscribe } = store
   for (const { createRepositories } of MODULES) {
     Object.assign(context.repositories, createRepositories?.(database))
   }
   for (const { createServices } of MODULES) {
-    Object.assign(context.services, createServices?.({ ...context, dispatch, getState }))
+    Object.assign(context.services, createServices?.({ ...context, dispatch, getState, subscribe }))
   }
   return store
 }

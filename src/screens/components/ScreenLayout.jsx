@@ -1,14 +1,14 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../../styles/useStyles'
 import { AppText, IconAction } from '../../ui'
 
-// Room for a field's error message between the caret and the keyboard.
-const KEYBOARD_OFFSET = 64
+// Room for a field's error message and the footer between the caret and the keyboard.
+const KEYBOARD_OFFSET = 136
 
 /**
  * The header, body and optional fixed `footer` of a screen. `body` is "scroll" (padded), "form"
@@ -33,6 +33,8 @@ export function ScreenLayout({ title, actions, body = 'scroll', footer, children
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content
   }
+
+  const footerView = footer && <View style={styles.footer}>{footer}</View>
 
   // The focus check keeps a double tap from also leaving the screen underneath.
   const goBack = () => navigation.isFocused() && navigation.goBack()
@@ -61,7 +63,11 @@ export function ScreenLayout({ title, actions, body = 'scroll', footer, children
           {children}
         </KeyboardAwareScrollView>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {body === 'form' ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerView}</KeyboardStickyView>
+      ) : (
+        footerView
+      )}
     </View>
   )
 }
@@ -78,5 +84,10 @@ const createStyles = ({ colors, space }) => ({
   firstTitle: { marginLeft: space(1.5) },
   fixedBody: { flex: 1 },
   content: { flexGrow: 1, gap: space(2), padding: space(2), paddingTop: space(0.5) },
-  footer: { gap: space(1), paddingHorizontal: space(2), paddingVertical: space(1.5) }
+  footer: {
+    gap: space(1),
+    paddingHorizontal: space(2),
+    paddingVertical: space(1.5),
+    backgroundColor: colors.background
+  }
 })

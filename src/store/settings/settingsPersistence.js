@@ -38,6 +38,9 @@ export function createSettingsStorage(store, device) {
       })
     },
 
+    /** Resolves once every change so far has been written. */
+    flush: () => persistor.flush(),
+
     async erase() {
       store.dispatch(updateSettings(parseSettings({}, device.system.getRegionCode())))
       await persistor.flush()
