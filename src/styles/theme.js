@@ -33,6 +33,13 @@ function getTint(color, strength) {
   return Color(PALETTE.background).mix(Color(color), strength).hex()
 }
 
+/** Red, unless the glow is already red: the change has to be seen. */
+function getSpeedAlertColor(glowColor) {
+  const hueDeg = Color(glowColor).hue()
+  const isRedGlow = hueDeg < 20 || hueDeg > 340
+  return isRedGlow ? '#FFFFFF' : '#FF3B30'
+}
+
 function createPaperColors(accent) {
   const { background, raised, rule, text, muted, danger } = PALETTE
   return {
@@ -68,7 +75,8 @@ export function createTheme(glowColor) {
       ...createPaperColors(glowColor),
       ...PALETTE,
       accent: glowColor,
-      accentTint: getTint(glowColor, 0.16)
+      accentTint: getTint(glowColor, 0.16),
+      speedAlert: getSpeedAlertColor(glowColor)
     },
     fontFamilies: FONT_FAMILIES,
     roundness: 4,

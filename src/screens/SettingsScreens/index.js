@@ -1,3 +1,9 @@
-import { LoadingState } from '../../ui'
+import { AboutScreen } from './AboutScreen/AboutScreen'
+import { LicencesScreen } from './LicencesScreen/LicencesScreen'
+import { SettingsScreen } from './SettingsScreen/SettingsScreen'
 
-export const SETTINGS_SCREENS = { Settings: LoadingState }
+export const SETTINGS_SCREENS = {
+  Settings: SettingsScreen,
+  About: AboutScreen,
+  Licences: LicencesScreen
+}

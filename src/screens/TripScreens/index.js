@@ -1,3 +1,4 @@
-import { LoadingState } from '../../ui'
+import { TripDetailScreen } from './TripDetailScreen/TripDetailScreen'
+import { TripsScreen } from './TripsScreen/TripsScreen'
 
-export const TRIP_SCREENS = { Trip: LoadingState }
+export const TRIP_SCREENS = { Trips: TripsScreen, TripDetail: TripDetailScreen }

@@ -21,6 +21,15 @@ export function useFormatters() {
       unit: t(`common.units.${unit}`)
     })
 
+    function formatElapsedTime(durationS) {
+      const seconds = Math.round(durationS)
+      const minutes = Math.floor(seconds / 60)
+      if (seconds > 0 && seconds < 60) return formatQuantity(seconds, 's')
+      if (minutes < 60) return formatQuantity(minutes, 'min')
+      const value = `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`
+      return { value, unit: t('common.units.h') }
+    }
+
     return {
       formatSpeed: speedMps => formatQuantity(convertSpeed(speedMps, speedUnit), speedUnit),
       formatDistance: distanceM =>
@@ -33,16 +42,8 @@ export function useFormatters() {
           date: formatDate(timeMs),
           time: formatTime(timeMs, uses24HourClock)
         }),
-      formatDuration(durationS) {
-        const seconds = Math.round(durationS)
-        const minutes = Math.round(durationS / 60)
-        if (seconds < 60) return t('common.duration.seconds', { seconds })
-        if (minutes < 60) return t('common.duration.minutes', { minutes })
-        return t('common.duration.hours', {
-          hours: Math.floor(minutes / 60),
-          minutes: minutes % 60
-        })
-      }
+      formatElapsedTime,
+      formatDuration: durationS => t('common.quantity', formatElapsedTime(durationS))
     }
   }, [t, speedUnit, system])
 }

@@ -9,6 +9,7 @@ import { SETTINGS_SCREENS } from '../SettingsScreens'
 import { TRIP_SCREENS } from '../TripScreens'
 import { ScreenStack } from './ScreenStack'
 import { TabBar } from './TabBar'
+import { useTripNavigation } from './useTripNavigation'
 
 const Tab = createMaterialTopTabNavigator()
 
@@ -21,8 +22,9 @@ const TABS = [
   { name: 'SettingsTab', titleKey: 'settings', icon: 'tune-variant', screens: SETTINGS_SCREENS }
 ]
 
-export function HomeTabs() {
+export function HomeTabs({ navigation }) {
   const { t } = useTranslation()
+  useTripNavigation(navigation)
   return (
     <Tab.Navigator
       tabBarPosition="bottom"

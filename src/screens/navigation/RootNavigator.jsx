@@ -2,17 +2,28 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 
 import { useStyles } from '../../styles/useStyles'
 import { GARAGE_FORM_SCREENS } from '../GarageScreens'
+import { HudScreen } from '../HudScreen/HudScreen'
+import { HudSettingsScreen } from '../SettingsScreens/HudSettingsScreen/HudSettingsScreen'
 import { HomeTabs } from './HomeTabs'
 import { ScreenStack } from './ScreenStack'
 
 // These screens cover the tab bar and can be opened from any tab.
-const ROOT_SCREENS = { Home: HomeTabs, ...GARAGE_FORM_SCREENS }
+const ROOT_SCREENS = {
+  Home: HomeTabs,
+  Hud: HudScreen,
+  HudSettings: HudSettingsScreen,
+  ...GARAGE_FORM_SCREENS
+}
+
+const OPTIONS_BY_NAME = {
+  Hud: { animation: 'none', gestureEnabled: false, autoHideHomeIndicator: true }
+}
 
 export function RootNavigator() {
   const navigationTheme = useStyles(createNavigationTheme)
   return (
     <NavigationContainer theme={navigationTheme}>
-      <ScreenStack screens={ROOT_SCREENS} />
+      <ScreenStack screens={ROOT_SCREENS} optionsByName={OPTIONS_BY_NAME} />
     </NavigationContainer>
   )
 }

@@ -1,2 +1,3 @@
 export * from './actions/lifecycle'
+export * from './actions/screenMode'
 export * from './appSlice'
