@@ -1,4 +1,4 @@
-import { findMake, getMakeKey, MAKE_NAMES } from '../obd/definitions/makes'
+import { findMake, MAKE_NAMES } from '../obd/definitions'
 import { convertDistanceUnit, subtractDistances } from './distances'
 
 const MAX_SUGGESTION_COUNT = 3
@@ -16,12 +16,20 @@ export function isBelowOdometer(vehicle, reading, odoUnit = vehicle.odoUnit) {
   return subtractDistances(reading, getOdometerInUnit(vehicle, odoUnit)) < 0
 }
 
+/** Keeps only the letters of `text`, unaccented and in lower case. */
+function getSearchKey(text) {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z]/g, '')
+}
+
 /** Returns the makes with their own fault-code definitions that complete or spell `makeText`. */
 export function suggestMakes(makeText) {
-  const typedKey = getMakeKey(makeText)
+  const typedKey = getSearchKey(makeText)
   if (typedKey === '' || MAKE_NAMES.includes(makeText.trim())) return []
 
   const recognizedName = findMake(makeText)?.name
-  const isMatch = name => name === recognizedName || getMakeKey(name).startsWith(typedKey)
+  const isMatch = name => name === recognizedName || getSearchKey(name).startsWith(typedKey)
   return MAKE_NAMES.filter(isMatch).slice(0, MAX_SUGGESTION_COUNT)
 }
