@@ -4,6 +4,9 @@ import { findMake } from './makes'
 const UNKNOWN_DEFINITION = { description: 'Unknown code', source: 'unknown' }
 
 async function findMakeDefinition(code, family) {
+  // Makes define only manufacturer codes, so most scans never have to load this file.
+  if (!isManufacturerCode(code)) return undefined
+
   const { default: definitions } = await import('../../../data/makeDefinitions.json')
   return definitions.find(definition => definition.code === code && definition.make === family)
 }
