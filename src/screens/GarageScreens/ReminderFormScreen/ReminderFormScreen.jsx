@@ -69,6 +69,7 @@ export function ReminderFormScreen({ route }) {
     label: t('garage.deleteReminder.label'),
     title: t('garage.deleteReminder.title'),
     message: t('garage.deleteReminder.message', { title: getReminderTitle(t, reminder) }),
+    failureText: t('garage.deleteReminder.failed'),
     onDelete: () => dispatch(deleteReminder(reminderId))
   }
 

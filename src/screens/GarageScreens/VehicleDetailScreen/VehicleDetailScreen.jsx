@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { deleteVehicle, selectVehicleById } from '../../../store/garage'
 import { ActionButton, EmptyState, IconAction, Section } from '../../../ui'
+import { DeleteAction } from '../../components/DeleteAction'
 import { ScreenLayout } from '../../components/ScreenLayout'
-import { DeleteAction } from '../components/DeleteAction'
 import { useAssessedReminders } from '../hooks/useAssessedReminders'
 import { ReminderRow } from './components/ReminderRow'
 import { VehiclePanel } from './components/VehiclePanel'
@@ -27,6 +27,8 @@ export function VehicleDetailScreen({ navigation, route }) {
 
   return (
     <ScreenLayout
+      // The route is reused for another vehicle, which must not inherit the scroll position.
+      key={vehicleId}
       title={vehicle.name}
       actions={
         <>
@@ -39,6 +41,7 @@ export function VehicleDetailScreen({ navigation, route }) {
             label={t('garage.deleteVehicle.label')}
             title={t('garage.deleteVehicle.title', { name: vehicle.name })}
             message={t('garage.deleteVehicle.message')}
+            failureText={t('garage.deleteVehicle.failed')}
             onDelete={deleteAndClose}
           />
         </>

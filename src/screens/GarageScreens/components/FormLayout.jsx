@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
 import { ActionButton, AppDialog } from '../../../ui'
+import { DeleteAction } from '../../components/DeleteAction'
 import { ScreenLayout } from '../../components/ScreenLayout'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useDiscardGuard } from '../hooks/useDiscardGuard'
-import { DeleteAction } from './DeleteAction'
 
 /**
  * The screen around `form`, a result of `useForm`. Save validates, awaits `onSave(values)` and goes

@@ -1,13 +1,13 @@
-import { useCallback, useState } from 'react'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectVehicleById } from '../../../store/garage'
 import { deleteTrip, loadTripDetail } from '../../../store/trips'
-import { AppDialog, ErrorState, IconAction, LoadingState, Notice, Readout } from '../../../ui'
+import { ErrorState, LoadingState, Notice, Readout } from '../../../ui'
+import { DeleteAction } from '../../components/DeleteAction'
 import { ScreenLayout } from '../../components/ScreenLayout'
 import { TripReadouts } from '../../components/TripReadouts'
-import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useLoadedData } from '../../hooks/useLoadedData'
 import { RouteView } from './components/RouteView'
@@ -16,16 +16,15 @@ function TripDetail({ tripId, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { formatDateTime } = useFormatters()
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
   const loadDetail = useCallback(() => dispatch(loadTripDetail(tripId)), [dispatch, tripId])
   const { status, data, reload } = useLoadedData(loadDetail)
   const trip = data?.trip
   const vehicle = useSelector(state => selectVehicleById(state, trip?.vehicleId))
 
-  const [confirmDelete, isDeleting] = useAsyncAction(async () => {
+  async function deleteAndClose() {
     await dispatch(deleteTrip(tripId))
     navigation.popTo('Trips')
-  }, t('trips.delete.failed'))
+  }
 
   if (!trip) {
     return (
@@ -36,10 +35,12 @@ function TripDetail({ tripId, navigation }) {
   }
 
   const deleteAction = (
-    <IconAction
-      icon="trash-can-outline"
+    <DeleteAction
       label={t('trips.delete.action')}
-      onPress={() => setIsConfirmingDelete(true)}
+      title={t('trips.delete.title')}
+      message={t('trips.delete.message')}
+      failureText={t('trips.delete.failed')}
+      onDelete={deleteAndClose}
     />
   )
   return (
@@ -54,16 +55,6 @@ function TripDetail({ tripId, navigation }) {
           message={t('trips.interruptedHelp')}
         />
       )}
-      <AppDialog
-        isVisible={isConfirmingDelete}
-        isDestructive
-        isBusy={isDeleting}
-        title={t('trips.delete.title')}
-        message={t('trips.delete.message')}
-        confirmLabel={t('common.delete')}
-        onConfirm={confirmDelete}
-        onCancel={() => setIsConfirmingDelete(false)}
-      />
     </ScreenLayout>
   )
 }

@@ -1,14 +1,14 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { AppDialog, IconAction } from '../../../ui'
-import { useAsyncAction } from '../../hooks/useAsyncAction'
+import { AppDialog, IconAction } from '../../ui'
+import { useAsyncAction } from '../hooks/useAsyncAction'
 
 /** A header button that calls the async `onDelete` once the user has confirmed. */
-export function DeleteAction({ label, title, message, onDelete }) {
+export function DeleteAction({ label, title, message, failureText, onDelete }) {
   const { t } = useTranslation()
   const [isDialogVisible, setIsDialogVisible] = useState(false)
-  const [runDelete, isDeleting] = useAsyncAction(onDelete)
+  const [runDelete, isDeleting] = useAsyncAction(onDelete, failureText)
   return (
     <>
       <IconAction icon="trash-can-outline" label={label} onPress={() => setIsDialogVisible(true)} />
