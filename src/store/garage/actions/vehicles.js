@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit'
 
+import { getOdometerInUnit } from '../../../core/garage/vehicles'
 import { selectVehicleById } from '../garageSlice'
 import { changeGarage } from './persistence'
 
@@ -7,12 +8,17 @@ function createBlankVehicle(createdAt) {
   return { make: '', model: '', year: null, plate: '', odometer: 0, odoUnit: 'km', createdAt }
 }
 
-/** Updates the vehicle `fields.id`, or adds one if there is no id. Resolves to the id. */
+/**
+ * Updates the vehicle `fields.id`, or adds one if there is no id. Resolves to the id.
+ * A new `odoUnit` converts the reminders, and the odometer unless `fields` has one.
+ */
 export const saveVehicle = ({ id = nanoid(), ...fields }) =>
   changeGarage(async (dispatch, getState, { device, repositories }) => {
     const vehicle =
       selectVehicleById(getState(), id) ?? createBlankVehicle(device.clock.getWallTimeMs())
-    await repositories.vehicles.saveVehicle({ ...vehicle, ...fields, id })
+    const odometer =
+      fields.odometer ?? getOdometerInUnit(vehicle, fields.odoUnit ?? vehicle.odoUnit)
+    await repositories.vehicles.saveVehicle({ ...vehicle, ...fields, id, odometer })
     return id
   })
 
