@@ -85,7 +85,7 @@ export function createBluetoothStandIn({ clock }) {
     return state.isBluetoothOn ? null : new CodedError('bluetoothOff')
   }
 
-  async function requestAccess() {
+  function assertAccess() {
     const error = findAccessError()
     if (error) throw error
   }
@@ -118,7 +118,7 @@ export function createBluetoothStandIn({ clock }) {
   }
 
   async function connect(deviceId, signal) {
-    await requestAccess()
+    assertAccess()
     const isInRange = getDevicesInRange().some(device => device.id === deviceId)
     await new Promise((resolve, reject) => {
       const timerId = clock.setTimeout(resolve, isInRange ? CONNECT_MS : CONNECT_TIMEOUT_MS)
@@ -127,7 +127,7 @@ export function createBluetoothStandIn({ clock }) {
         reject(new CodedError('cancelled'))
       })
     })
-    await requestAccess()
+    assertAccess()
     if (!isInRange) throw new CodedError('adapterNotFound', `deviceId ${deviceId} is not in range`)
 
     const isAdapter = deviceId === ADAPTER.id
@@ -142,7 +142,7 @@ export function createBluetoothStandIn({ clock }) {
   }
 
   return {
-    requestAccess,
+    requestAccess: async () => assertAccess(),
     watchDevices,
     connect,
 
