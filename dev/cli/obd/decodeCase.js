@@ -52,8 +52,11 @@ function findDecisiveRefusal({ error, refusals }, request) {
 
 function chooseFormat(replyText, command, statedFormat) {
   const format = detectFormat(replyText, command, statedFormat) ?? statedFormat
-  // With headers on, a line that has none has lost its start.
-  return statedFormat.hasHeaders && !format.hasHeaders ? statedFormat : format
+  if (!statedFormat.hasHeaders) return format
+  // With headers on, a line that has none, or another protocol's, is damaged.
+  return format.hasHeaders && ['can', 'unknown'].includes(statedFormat.protocol)
+    ? format
+    : statedFormat
 }
 
 /** Decodes one recorded exchange into `{ codes, byEcu? }`, `{ value }` or `{ error, nrc? }`. */

@@ -23,12 +23,12 @@ async function readStatuses(session) {
 /** Finds the modules that should have given a status and did not. */
 function findStatusProblems(session, statuses, { codes, answers, problems }) {
   if (problems.some(problem => problem.key === 'noResponse')) return []
-  const listingIds = listModuleIds([...answers, ...codes])
+  const uncountedIds = findMissingModuleIds(listModuleIds([...answers, ...codes]), statuses)
   const reportedIds = listModuleIds(problems)
   return [...new Set(findMissingModuleIds(getStatusModuleIds(session), statuses))]
     .filter(moduleId => !reportedIds.includes(moduleId))
     .map(moduleId =>
-      createProblem(listingIds.includes(moduleId) ? 'countUnavailable' : 'moduleSilent', moduleId)
+      createProblem(uncountedIds.includes(moduleId) ? 'countUnavailable' : 'moduleSilent', moduleId)
     )
 }
 
