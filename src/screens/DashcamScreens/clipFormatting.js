@@ -20,12 +20,3 @@ export function formatSizeText(sizeBytes) {
   const { value, unit } = formatSize(sizeBytes)
   return `${value}${NO_BREAK_SPACE}${unit}`
 }
-
-/** Formats as a video player does: "0:07", "12:30" or "1:02:03". */
-export function formatTimecode(durationS) {
-  const padNumber = value => String(value).padStart(2, '0')
-  const hours = Math.floor(durationS / 3600)
-  const minutes = Math.floor(durationS / 60) % 60
-  const seconds = padNumber(Math.floor(durationS) % 60)
-  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`
-}

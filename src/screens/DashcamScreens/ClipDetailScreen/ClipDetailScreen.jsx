@@ -1,19 +1,20 @@
+import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
-import { holdClipFile, loadClip, shareClip } from '../../../store/dashcam'
+import { deleteClip, holdClipFile, loadClip, shareClip } from '../../../store/dashcam'
 import { useStyles } from '../../../styles/useStyles'
 import { formatDate } from '../../../tools/formatting'
 import { ActionButton, EmptyState, ErrorState, LoadingState, Readout } from '../../../ui'
+import { DeleteAction } from '../../components/DeleteAction'
 import { ScreenLayout } from '../../components/ScreenLayout'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatSize } from '../clipFormatting'
 import { useClipData } from '../hooks/useClipData'
 import { ClipPlayer } from './components/ClipPlayer'
-import { DeleteClipAction } from './components/DeleteClipAction'
 import { LockPanel } from './components/LockPanel'
 
 export function ClipDetailScreen({ route }) {
@@ -45,6 +46,7 @@ export function ClipDetailScreen({ route }) {
 function ClipDetail({ clip }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const navigation = useNavigation()
   const styles = useStyles(createStyles)
   const { formatClockTime } = useFormatters()
   const hasFinalFile = clip.state === 'complete' || clip.state === 'damaged'
@@ -55,10 +57,25 @@ function ClipDetail({ clip }) {
 
   useEffect(() => dispatch(holdClipFile(clip.path)), [dispatch, clip.path])
 
+  async function deleteAndLeave() {
+    await dispatch(deleteClip(clip))
+    navigation.popTo('Dashcam')
+  }
+
   return (
     <ScreenLayout
       title={formatDate(clip.startedAt)}
-      actions={clip.state !== 'recording' && <DeleteClipAction clip={clip} />}
+      actions={
+        clip.state !== 'recording' && (
+          <DeleteAction
+            label={t('dashcam.clip.delete')}
+            title={t('dashcam.clip.confirmDelete.title')}
+            message={t(`dashcam.clip.confirmDelete.${clip.locked ? 'lockedMessage' : 'message'}`)}
+            failureText={t('dashcam.clip.deleteFailed')}
+            onDelete={deleteAndLeave}
+          />
+        )
+      }
       footer={
         hasFinalFile && (
           <ActionButton
@@ -77,7 +94,7 @@ function ClipDetail({ clip }) {
           <Readout
             label={t('dashcam.clip.length')}
             value={clip.durationS}
-            unit={t('dashcam.units.seconds')}
+            unit={t('common.units.s')}
           />
         )}
         {hasFinalFile && <Readout label={t('dashcam.clip.size')} {...formatSize(clip.sizeBytes)} />}

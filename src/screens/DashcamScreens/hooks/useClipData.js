@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useRef } from 'react'
+import { useCallback } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectClipsRevision } from '../../../store/dashcam'
@@ -8,15 +8,10 @@ import { useLoadedData } from '../../hooks/useLoadedData'
 /** `useLoadedData` that loads again when the stored clips change, but only on a visible screen. */
 export function useClipData(loadData) {
   const isFocused = useIsFocused()
-  const revision = useSelector(state => (isFocused ? selectClipsRevision(state) : null))
-  const loadedRevisionRef = useRef(revision)
-  const { status, data, reload } = useLoadedData(loadData)
-
-  useEffect(() => {
-    if (revision === null || revision === loadedRevisionRef.current) return
-    loadedRevisionRef.current = revision
-    reload()
-  }, [revision, reload])
-
-  return { status, data, reload }
+  const revision = useSelector(
+    selectClipsRevision,
+    (previous, next) => !isFocused || previous === next
+  )
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- a new `revision` must cause a load
+  return useLoadedData(useCallback(() => loadData(), [loadData, revision]))
 }

@@ -17,7 +17,7 @@ export function ClipRow({ clip, isFirstInGroup }) {
   function getSummary() {
     const length =
       clip.state === 'complete'
-        ? t('common.duration.seconds', { seconds: clip.durationS })
+        ? t('common.quantity', { value: clip.durationS, unit: t('common.units.s') })
         : t(`dashcam.clip.states.${clip.state}.title`)
     if (clip.sizeBytes === 0) return length
     return t('dashcam.clip.summary', { length, size: formatSizeText(clip.sizeBytes) })

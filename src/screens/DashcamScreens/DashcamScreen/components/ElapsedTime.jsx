@@ -2,7 +2,15 @@ import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 
 import { AppText, useDevice } from '../../../../ui'
-import { formatTimecode } from '../../clipFormatting'
+
+/** Formats as a video player does: "0:07", "12:30" or "1:02:03". */
+function formatTimecode(durationS) {
+  const padNumber = value => String(value).padStart(2, '0')
+  const hours = Math.floor(durationS / 3600)
+  const minutes = Math.floor(durationS / 60) % 60
+  const seconds = padNumber(Math.floor(durationS) % 60)
+  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`
+}
 
 /** Counts up from the monotonic `startTimeMs`. It sets no timer while its screen is hidden. */
 export function ElapsedTime({ startTimeMs, style }) {
