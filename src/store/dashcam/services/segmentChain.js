@@ -98,6 +98,8 @@ export function createSegmentChain({ device, fileHolds, segmentWriter, getState,
         const recording = await camera.startRecording({ path, maxDurationS: SEGMENT_DURATION_S })
         trackSegment({ clip, recording, releaseFile })
       } catch (error) {
+        // A failed start can leave a file with no frames, and every retry would add another.
+        await files.deleteFile('clips', clip.path).catch(() => {})
         releaseFile()
         throw error
       }
