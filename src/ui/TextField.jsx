@@ -1,5 +1,6 @@
-import { View } from 'react-native'
-import { TextInput } from 'react-native-paper'
+import { useState } from 'react'
+import { TextInput, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles'
 import { AppText } from './AppText'
@@ -23,23 +24,37 @@ export function FieldFrame({ label, error, hint, style, children }) {
   )
 }
 
-export function TextField({ label, error, hint, suffix, style, ...inputProps }) {
+export function TextField({ label, error, hint, suffix, style, onBlur, ...inputProps }) {
+  const { colors, getTint } = useTheme()
   const styles = useStyles(createStyles)
+  const [isFocused, setIsFocused] = useState(false)
+
+  function handleBlur(event) {
+    setIsFocused(false)
+    onBlur?.(event)
+  }
+
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <View style={styles.box}>
         <TextInput
-          dense
-          mode="outlined"
           aria-label={label}
           accessibilityHint={error ?? hint}
-          error={Boolean(error)}
           keyboardAppearance="dark"
-          style={styles.input}
-          contentStyle={suffix && styles.textBeforeSuffix}
+          maxFontSizeMultiplier={1.6}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          selectionColor={getTint(colors.accent, 0.5)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            suffix && styles.beforeSuffix,
+            isFocused && styles.focused,
+            error && styles.invalid
+          ]}
           {...inputProps}
         />
-        {/* Paper's TextInput.Affix is invisible while the field is empty. */}
         {Boolean(suffix) && (
           <View style={styles.suffix}>
             <AppText tone="muted">{suffix}</AppText>
@@ -50,10 +65,28 @@ export function TextField({ label, error, hint, suffix, style, ...inputProps }) 
   )
 }
 
-const createStyles = ({ colors, space, touchTarget }) => ({
+const createStyles = ({ colors, fontFamilies, space, roundness, touchTarget }) => ({
   frame: { gap: space(0.5) },
   box: { justifyContent: 'center' },
-  input: { height: touchTarget, backgroundColor: colors.surface },
-  textBeforeSuffix: { paddingRight: space(6) },
+  input: {
+    width: '100%',
+    minHeight: touchTarget,
+    paddingHorizontal: space(1.5),
+    fontFamily: fontFamilies.body,
+    fontSize: 16,
+    color: colors.text,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: roundness
+  },
+  beforeSuffix: { paddingRight: space(6) },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   suffix: { position: 'absolute', right: space(1.5), pointerEvents: 'none' }
 })
