@@ -7,7 +7,9 @@ const envPath = path.resolve(__dirname, process.env.ENVFILE || '.env')
 const { MAPBOX_TOKEN } = existsSync(envPath) ? parseEnv(readFileSync(envPath, 'utf8')) : {}
 
 if (MAPBOX_TOKEN && !MAPBOX_TOKEN.startsWith('pk.')) {
-  throw new Error(`MAPBOX_TOKEN in ${envPath} must be a public token, which starts with "pk."`)
+  // The React Native CLI hides the message of an error thrown here.
+  console.error(`MAPBOX_TOKEN in ${envPath} must be a public token, which starts with "pk."`)
+  process.exit(1)
 }
 
 // On Android the Mapbox SDK initialises itself at process start, so a build that cannot show a map

@@ -1,0 +1,37 @@
+import { createAppState } from './appState'
+import { createBackgroundService } from './backgroundService'
+import { createClock } from './clock'
+import { createFiles } from './files'
+import { createKeyValue } from './keyValue'
+import { createMap } from './map'
+import { createNetwork } from './network'
+import { createScreen } from './screen'
+import { createShare } from './share'
+import { createSql } from './sql'
+import { createSystem } from './system'
+import { createTone } from './tone'
+import { DatePicker } from './views/DatePicker'
+import { createTileMap } from './views/TileMap'
+
+/** Builds the device of docs/device-contract.md from the phone's libraries. It prompts for nothing. */
+export function createDevice() {
+  const clock = createClock()
+  const files = createFiles()
+  const { getSdk, ...map } = createMap()
+
+  return {
+    clock,
+    files,
+    map,
+    appState: createAppState(),
+    system: createSystem(),
+    sql: createSql({ files }),
+    keyValue: createKeyValue(),
+    screen: createScreen(),
+    tone: createTone({ clock }),
+    backgroundService: createBackgroundService(),
+    share: createShare(),
+    network: createNetwork(),
+    views: { DatePicker, TileMap: createTileMap(getSdk) }
+  }
+}
