@@ -6,7 +6,8 @@ import { resolveChoice } from '../../../core/obd/history'
 import { selectVehicles } from '../../../store/garage'
 import { deleteScan, loadScan, refileScan, selectIsScanningOrClearing } from '../../../store/obd'
 import { formatDate } from '../../../tools/formatting'
-import { AppDialog, ErrorState, IconAction, LoadingState, Notice } from '../../../ui'
+import { ErrorState, LoadingState, Notice } from '../../../ui'
+import { DeleteAction } from '../../components/DeleteAction'
 import { ScreenLayout } from '../../components/ScreenLayout'
 import { useAsyncAction } from '../../hooks/useAsyncAction'
 import { useFormatters } from '../../hooks/useFormatters'
@@ -25,18 +26,17 @@ export function SavedScanScreen({ navigation, route }) {
   const vehicles = useSelector(selectVehicles)
   const isBusy = useSelector(selectIsScanningOrClearing)
   const { data: scan, status, reload } = useStoredScans(loadScan, route.params.scanId)
-  const [openDialog, setOpenDialog] = useState(null)
-  const closeDialog = () => setOpenDialog(null)
+  const [isChoosing, setIsChoosing] = useState(false)
 
   const [moveScan] = useAsyncAction(choice => {
-    closeDialog()
+    setIsChoosing(false)
     return dispatch(refileScan(scan, choice))
   })
-  const [confirmDeletion] = useAsyncAction(async () => {
-    closeDialog()
+
+  async function deleteAndLeave() {
     await dispatch(deleteScan(scan.id))
     navigation.goBack()
-  }, t('obd.history.delete.failed'))
+  }
 
   if (!scan) {
     return (
@@ -54,12 +54,15 @@ export function SavedScanScreen({ navigation, route }) {
       actions={
         <>
           <ShareReportAction scan={scan} />
-          <IconAction
-            icon="delete-outline"
-            label={t('obd.history.delete.action')}
-            disabled={isBusy}
-            onPress={() => setOpenDialog('delete')}
-          />
+          {!isBusy && (
+            <DeleteAction
+              label={t('obd.history.delete.action')}
+              title={t('obd.history.delete.title')}
+              message={t('obd.history.delete.message')}
+              failureText={t('obd.history.delete.failed')}
+              onDelete={deleteAndLeave}
+            />
+          )}
         </>
       }
     >
@@ -67,7 +70,7 @@ export function SavedScanScreen({ navigation, route }) {
         <VehicleBar
           choice={choice}
           isChangeDisabled={isBusy}
-          onChange={() => setOpenDialog('vehicle')}
+          onChange={() => setIsChoosing(true)}
         />
         <WriteFailureNotice />
         {scan.isAfterClear && <Notice message={t('obd.history.afterClear')} />}
@@ -78,18 +81,14 @@ export function SavedScanScreen({ navigation, route }) {
           />
         )}
       </ScanView>
-      {openDialog === 'vehicle' && (
-        <VehicleDialog choice={choice} vin={scan.vin} onChoose={moveScan} onCancel={closeDialog} />
+      {isChoosing && (
+        <VehicleDialog
+          choice={choice}
+          vin={scan.vin}
+          onChoose={moveScan}
+          onCancel={() => setIsChoosing(false)}
+        />
       )}
-      <AppDialog
-        isDestructive
-        isVisible={openDialog === 'delete'}
-        title={t('obd.history.delete.title')}
-        message={t('obd.history.delete.message')}
-        confirmLabel={t('common.delete')}
-        onConfirm={confirmDeletion}
-        onCancel={closeDialog}
-      />
     </ScreenLayout>
   )
 }

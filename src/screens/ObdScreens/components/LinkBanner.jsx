@@ -47,7 +47,7 @@ export function LinkBanner() {
   return (
     <ListRow
       aria-live="assertive"
-      icon="lan-disconnect"
+      icon="bluetooth-off"
       iconTone="warning"
       title={errorCode ? t(`obd.errors.${errorCode}.title`) : t('obd.connect.notConnected')}
       subtitle={errorCode && t(`obd.errors.${errorCode}.hint`)}

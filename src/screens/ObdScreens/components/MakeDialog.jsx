@@ -1,18 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { findMake, MAKE_NAMES } from '../../../core/obd/definitions'
+import { suggestMakes } from '../../../core/garage/vehicles'
 import { formatDefinitionSet } from '../../../core/obd/presentation'
-import { AppDialog, SegmentedControl, TextField } from '../../../ui'
+import { AppDialog, TextField } from '../../../ui'
+import { Suggestions } from '../../GarageScreens/components/Suggestions'
 
 const MAX_MAKE_LENGTH = 40
-
-function listSuggestions(makeText) {
-  const prefix = makeText.trim()
-  if (prefix === '' || findMake(makeText)) return []
-  const collator = new Intl.Collator('en', { sensitivity: 'base' })
-  return MAKE_NAMES.filter(name => collator.compare(name.slice(0, prefix.length), prefix) === 0)
-}
 
 /** Asks for the make of a car that is not in the garage. It may be left empty. */
 export function MakeDialog({ initialMake, onConfirm, onCancel }) {
@@ -39,10 +33,9 @@ export function MakeDialog({ initialMake, onConfirm, onCancel }) {
         onChangeText={setMake}
         onSubmitEditing={() => onConfirm(make)}
       />
-      <SegmentedControl
-        label={t('obd.vehicle.suggestions')}
-        options={listSuggestions(make).map(name => ({ value: name, label: name }))}
-        onChange={setMake}
+      <Suggestions
+        options={suggestMakes(make).map(name => ({ value: name, label: name }))}
+        onSelect={setMake}
       />
     </AppDialog>
   )

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { listCodes, listGoneCodes } from '../../../core/obd/history'
-import { groupFindings, listFindings, listIncompleteReasons } from '../../../core/obd/presentation'
+import { groupFindings, listFindings } from '../../../core/obd/presentation'
 import { loadCodeChanges } from '../../../store/obd'
 import { useStyles } from '../../../styles/useStyles'
-import { AppText, Notice, Section, SectionHeading } from '../../../ui'
+import { AppText, Section, SectionHeading } from '../../../ui'
 import { useExplanations } from '../hooks/useExplanations'
 import { useStoredScans } from '../hooks/useStoredScans'
 import { FindingRow } from './FindingRow'
@@ -20,19 +20,6 @@ const NO_SCROLL_ANCHOR = { disabled: true }
 
 const getItemKey = item => item.code ?? item.status
 const getItemType = item => (item.code ? 'finding' : 'heading')
-
-function IncompleteNotice({ result }) {
-  const { t } = useTranslation()
-  return (
-    <Notice tone="warning" title={t('obd.incomplete.title')}>
-      {[...listIncompleteReasons(t, result), t('obd.incomplete.advice')].map(text => (
-        <AppText key={text} variant="caption">
-          {text}
-        </AppText>
-      ))}
-    </Notice>
-  )
-}
 
 /**
  * Shows the ScanRecord `scan` under `children`, described for `make`. While a scan or a clear runs,
@@ -76,7 +63,6 @@ export function ScanView({ scan, partialResult, make, listRef, children }) {
       {scan && findings.every(finding => finding.explanation) && (
         <VerdictPanel result={result} findings={findings} />
       )}
-      {scan && !result.isComplete && <IncompleteNotice result={result} />}
     </View>
   )
   const footer = scan && (

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { formatLampState, getVerdict } from '../../../core/obd/presentation'
+import { formatLampState, getVerdict, listIncompleteReasons } from '../../../core/obd/presentation'
 import { useStyles } from '../../../styles/useStyles'
 import { AppText, Icon, Panel } from '../../../ui'
 import { VERDICT_APPEARANCE } from '../appearance'
+import { IconLine } from './IconLine'
 
 export function VerdictPanel({ result, findings }) {
   const { t } = useTranslation()
@@ -24,6 +25,18 @@ export function VerdictPanel({ result, findings }) {
         </AppText>
       </View>
       <AppText variant="caption">{t(`obd.verdicts.${verdict}.message`)}</AppText>
+      {!result.isComplete && (
+        <View>
+          {listIncompleteReasons(t, result).map(reason => (
+            <IconLine key={reason} icon="alert-outline" variant="caption">
+              {reason}
+            </IconLine>
+          ))}
+          <IconLine icon="key-variant" variant="caption">
+            {t('obd.incomplete.advice')}
+          </IconLine>
+        </View>
+      )}
       <View style={styles.facts}>
         <View style={styles.row}>
           <Icon

@@ -8,7 +8,12 @@ import {
 } from '../../../core/obd/history'
 import { CodedError } from '../../../tools/codedError'
 import { selectVehicles } from '../../garage'
-import { scansActions, selectCurrentScan, selectIsScanningOrClearing } from '../scansSlice'
+import {
+  scansActions,
+  selectCurrentScan,
+  selectIsScanFromEarlierLink,
+  selectIsScanningOrClearing
+} from '../scansSlice'
 import { createScanRecord, fileScan } from './scan'
 import { writeScan } from './writeScans'
 
@@ -31,6 +36,23 @@ export const answerDataLossQuestion =
   isAccepted =>
   (dispatch, getState, { services }) =>
     services.dataLossAnswers.emit(isAccepted)
+
+/** The VehicleChoice of the current scan, with the VIN that the scan read. */
+function selectScannedChoice(state) {
+  const scan = selectCurrentScan(state)
+  const choice = resolveChoice(scan, selectVehicles(state))
+  return { ...choice, vin: scan.vin ?? choice.vin }
+}
+
+/** True if the re-read `result` suggests that the adapter has been moved since the current scan. */
+function selectIsDifferentVehicle(state, result) {
+  if (hasVinConflict(selectScannedChoice(state), result.vin, selectVehicles(state))) return true
+
+  const scan = selectCurrentScan(state)
+  const isVinConfirmed = result.vin !== null && result.vin === scan.vin
+  if (isVinConfirmed || !selectIsScanFromEarlierLink(state)) return false
+  return result.isComplete && !hasSameEvidence(scan.result, result)
+}
 
 /** Returns the hooks of `clearCodes`, and `saveRescan`, for one clear of the current scan. */
 function createClearRecorder({ dispatch, getState, clock }) {
@@ -56,12 +78,8 @@ function createClearRecorder({ dispatch, getState, clock }) {
     onStep: step => dispatch(scansActions.setClearStep(step)),
 
     async saveScan(result) {
-      // The adapter may have been moved to another car since the scan that the user saw.
-      const vehicles = selectVehicles(getState())
-      const choice = resolveChoice(confirmedScan, vehicles)
-      const expectedChoice = { ...choice, vin: confirmedScan.vin ?? choice.vin }
-      isDifferentVehicle = hasVinConflict(expectedChoice, result.vin, vehicles)
-      if (isDifferentVehicle) return dispatch(fileScan(result, expectedChoice))
+      isDifferentVehicle = selectIsDifferentVehicle(getState(), result)
+      if (isDifferentVehicle) return dispatch(fileScan(result, selectScannedChoice(getState())))
 
       scanBefore = getRecordOfReread(result)
       isScanBeforeWritten = await dispatch(writeScan(scanBefore))
