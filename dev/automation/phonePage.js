@@ -58,7 +58,7 @@ export async function openPage(browser, contextOptions) {
  * In the page, `window.device` holds the stand-ins.
  */
 export async function openPhone(browser, serverUrl, options = {}) {
-  const { size = SMALL_PHONE, disk, query, ...contextOptions } = options
+  const { size = SMALL_PHONE, disk, query, initScript, ...contextOptions } = options
   const phone = await openPage(browser, { viewport: size, ...contextOptions })
   const parameters = new URLSearchParams({ region: 'DE', ...query })
   if (disk) {
@@ -66,6 +66,7 @@ export async function openPhone(browser, serverUrl, options = {}) {
     await serveDisk(phone.page, parameters.get('snapshot'), disk)
   }
   await followOrientation(phone.page, size)
+  if (initScript) await phone.page.addInitScript(initScript)
   await phone.page.goto(`${serverUrl}phone.html?${parameters}`)
   await phone.page.waitForFunction(() => window.device)
   return phone

@@ -18,7 +18,7 @@ async function insertPoints(transaction, trip, pointCount, getRandomNumber) {
 }
 
 /** Inserts ended trips, every seventh interrupted. The newest lasts `pointCount` seconds and has points. */
-export function insertSampleTrips(database, { seed, tripCount, pointCount = 600 }) {
+export function writeSampleTrips(database, { seed, tripCount, pointCount = 600 }) {
   const getRandomNumber = createRandom(seed)
   return database.transaction(async transaction => {
     for (let index = 0; index < tripCount; index++) {

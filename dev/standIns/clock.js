@@ -2,7 +2,8 @@
 function yieldToEventLoop() {
   return new Promise(resolve => {
     if (globalThis.setImmediate) setImmediate(resolve)
-    else scheduler.postTask(resolve)
+    // At a lower priority the browser would draw a frame between any two timers.
+    else scheduler.postTask(resolve, { priority: 'user-blocking' })
   })
 }
 
