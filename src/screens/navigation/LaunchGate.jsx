@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { launchApp, selectAppError, selectAppStatus } from '../../store/app'
 import { LoadingState } from '../../ui'
+import { DeleteAllDataButton } from '../components/DeleteAllDataButton'
 import { FailureScreen } from '../components/FailureScreen'
 import { RootNavigator } from './RootNavigator'
 
@@ -27,6 +28,8 @@ export function LaunchGate() {
       detail={error.message}
       actionLabel={t('common.retry')}
       onAction={() => dispatch(launchApp())}
-    />
+    >
+      {error.code !== 'ERASE_FAILED' && <DeleteAllDataButton />}
+    </FailureScreen>
   )
 }

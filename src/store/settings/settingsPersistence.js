@@ -36,6 +36,8 @@ export function createSettingsStorage(store, device) {
       await new Promise(resolve => {
         persistor = persistStore(store, null, resolve)
       })
+      // Stores the first launch's regional defaults now, and not from redux-persist's own timer.
+      persistor.flush()
     },
 
     /** Resolves once every change so far has been written. */
