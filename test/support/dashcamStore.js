@@ -2,6 +2,7 @@ import { killProcess, launchStore } from '../../dev/launchStore'
 import { selectDashcam, startRecording } from '../../src/store/dashcam'
 
 export const SEGMENT_MS = 60000
+export const RECONCILIATION_DELAY_MS = 1000
 
 /** Launches the real store, waits for its reconciliation and adds the dashcam tests' helpers. */
 export async function launchDashcam(deviceOptions) {
@@ -11,7 +12,7 @@ export async function launchDashcam(deviceOptions) {
   // Settings are written on a real timer, which would make the order of writes unpredictable.
   const flushSettings = () =>
     store.dispatch((dispatch, getState, { services }) => services.settingsStorage.flush())
-  await advanceClock(0)
+  await advanceClock(RECONCILIATION_DELAY_MS)
   await flushSettings()
 
   /** In recording order. */

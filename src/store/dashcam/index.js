@@ -10,10 +10,8 @@ export * from './dashcamSlice'
 
 const initialize =
   () =>
-  (dispatch, getState, { services }) => {
-    // Not awaited: the cost grows with the number of clips, and launch must not.
+  (dispatch, getState, { services }) =>
     services.clipLibrary.open()
-  }
 
 const shutDown =
   () =>

@@ -1,8 +1,13 @@
 import { killProcess, launchStore } from '../../../dev/launchStore'
 import { writeSampleClips } from '../../../dev/sampleData/clips'
-import { launchAndRecord, launchDashcam, SEGMENT_MS } from '../../../test/support/dashcamStore'
+import {
+  launchAndRecord,
+  launchDashcam,
+  RECONCILIATION_DELAY_MS,
+  SEGMENT_MS
+} from '../../../test/support/dashcamStore'
 import { launchApp } from '../app'
-import { lockClip, startRecording, stopRecording } from '.'
+import { loadClips, lockClip, startRecording, stopRecording } from '.'
 
 async function recordOneClip() {
   const app = await launchAndRecord(42000)
@@ -14,6 +19,20 @@ async function recordOneClip() {
 const listClipsAfterRelaunch = async app => (await app.killAndRelaunch()).listClips()
 
 describe('at launch', () => {
+  it('no clip is read before the first screen', async () => {
+    const app = await launchDashcam()
+    const listFiles = jest.spyOn(app.device.files, 'listFiles')
+    await app.dispatch(launchApp())
+    await app.advanceClock(0)
+    expect(listFiles).not.toHaveBeenCalledWith('clips')
+  })
+
+  it('a list that is opened at once is already reconciled', async () => {
+    const app = await launchAndRecord(20000)
+    const { store } = await launchStore(killProcess(app.device))
+    expect((await store.dispatch(loadClips(10))).clips).toMatchObject([{ state: 'damaged' }])
+  })
+
   it('a file with no row is adopted with its time, length and size', async () => {
     const { app, clip } = await recordOneClip()
     await app.database.execute('DELETE FROM clips')
@@ -59,7 +78,7 @@ describe('at launch', () => {
     await app.device.files.deleteFile('clips', clip.path)
     app.device.files.controls.setListingFailing(true)
     await app.dispatch(launchApp())
-    await app.advanceClock(0)
+    await app.advanceClock(RECONCILIATION_DELAY_MS)
     expect(await app.listClips()).toEqual([clip])
   })
 
@@ -67,7 +86,7 @@ describe('at launch', () => {
     const { app, clip } = await recordOneClip()
     jest.spyOn(app.device.files, 'listFiles').mockResolvedValue([])
     await app.dispatch(launchApp())
-    await app.advanceClock(0)
+    await app.advanceClock(RECONCILIATION_DELAY_MS)
     expect(await app.listClips()).toEqual([clip])
   })
 
@@ -76,7 +95,7 @@ describe('at launch', () => {
     await app.database.execute('DELETE FROM clips')
     jest.spyOn(app.device.camera, 'readVideoDuration').mockRejectedValue(new Error('EIO'))
     await app.dispatch(launchApp())
-    await app.advanceClock(0)
+    await app.advanceClock(RECONCILIATION_DELAY_MS)
     expect(await app.listClips()).toMatchObject([{ state: 'complete', durationS: 42 }])
   })
 

@@ -4,7 +4,8 @@ import { updateSettings } from '../../settings'
 /** Resolves to the first `limit` clips, locked ones first, and the size of all clips. */
 export const loadClips =
   limit =>
-  async (dispatch, getState, { repositories }) => {
+  async (dispatch, getState, { repositories, services }) => {
+    await services.clipLibrary.reconcileOnce()
     const [clips, usage] = await Promise.all([
       repositories.clips.listClips(limit),
       repositories.clips.getUsage()
@@ -24,8 +25,10 @@ export const lockClip =
 
 export const unlockClip =
   clip =>
-  (dispatch, getState, { services }) =>
-    services.clipLibrary.unlockClip(clip)
+  async (dispatch, getState, { services }) => {
+    await services.clipLibrary.unlockClip(clip)
+    services.dashcamRecorder.markUnlocked(clip.id)
+  }
 
 export const deleteClip =
   clip =>

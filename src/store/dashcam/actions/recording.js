@@ -2,8 +2,11 @@ import { selectRecorderStatus } from '../dashcamSlice'
 
 export const startRecording =
   () =>
-  (dispatch, getState, { services }) =>
-    services.dashcamRecorder.start()
+  (dispatch, getState, { services }) => {
+    // Started now, so that adopted clips precede the new ones. Recording does not wait for it.
+    services.clipLibrary.reconcileOnce()
+    return services.dashcamRecorder.start()
+  }
 
 /** Resolves once the last segment is closed and stored. */
 export const stopRecording =

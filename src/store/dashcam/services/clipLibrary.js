@@ -8,6 +8,8 @@ import { createClipFiles } from './clipFiles'
 
 // Android's share sheet returns once an app is chosen, before that app has read the file.
 const SHARE_HOLD_MS = 30 * 60 * 1000
+// Reconciliation takes longer with more clips, so it waits until the first screen has been drawn.
+const RECONCILIATION_DELAY_MS = 1000
 
 /**
  * Changes stored clips one clip at a time. A manual lock therefore never lands between the choice
@@ -20,6 +22,8 @@ export function createClipLibrary({ device, repositories, fileHolds, dispatch, g
   const enqueue = createSerialQueue()
   let recentShares = []
   let isOpen = false
+  let reconciliation = null
+  let reconciliationTimerId = null
 
   const enqueueWhileOpen = task => enqueue(() => isOpen && task())
 
@@ -67,22 +71,28 @@ export function createClipLibrary({ device, repositories, fileHolds, dispatch, g
     if (repairs.length > 0) dispatch(markClipsChanged())
   }
 
+  /** Runs once for each launch, and never rejects. */
+  function reconcileOnce() {
+    clock.clearTimeout(reconciliationTimerId)
+    // A failed listing says nothing about the files, so every row stays until the next launch.
+    reconciliation ??= reconcileClips().then(enforceBudget, () => {})
+    return reconciliation
+  }
+
   return {
     enforceBudget,
+    reconcileOnce,
 
-    async open() {
+    open() {
       isOpen = true
-      try {
-        await reconcileClips()
-        await enforceBudget()
-      } catch {
-        // A failed listing says nothing about the files, so every row stays until the next launch.
-      }
+      reconciliation = null
+      reconciliationTimerId = clock.setTimeout(reconcileOnce, RECONCILIATION_DELAY_MS)
     },
 
     /** Abandons queued work, and resolves when the change in progress has ended. */
     close() {
       isOpen = false
+      clock.clearTimeout(reconciliationTimerId)
       return enqueue(() => {})
     },
 

@@ -145,6 +145,7 @@ export function createRecorder(context) {
   return {
     start,
     stop,
+    markUnlocked: segments.markUnlocked,
 
     async requestPreviewAccess() {
       const hasAccess = await camera.requestAccess()

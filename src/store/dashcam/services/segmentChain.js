@@ -12,18 +12,17 @@ import { selectRecordingTripId } from '../../drive'
 
 // Free space is read just before a segment ends, so that the reading does not widen the gap.
 const SPACE_READING_DELAY_MS = SEGMENT_DURATION_S * 1000 - 500
-// One collision gives dozens of samples above the threshold, which need only one write.
-const LOCK_WRITE_INTERVAL_MS = 1000
 
 /** Records one segment at a time, and knows which segments an impact locks. */
 export function createSegmentChain({ device, fileHolds, segmentWriter, getState, onSegmentEnd }) {
   const { camera, clock, files } = device
+  // One collision gives dozens of samples above the threshold, which need only one write.
+  const lockedClipIds = new Set()
   let openSegment = null
   let lockableSegments = []
   let unsavedSegments = []
   let freeBytesReading = null
   let impactTimeMs = -Infinity
-  let lockWriteTimeMs = -Infinity
 
   function createClip() {
     const id = nanoid()
@@ -121,20 +120,25 @@ export function createSegmentChain({ device, fileHolds, segmentWriter, getState,
 
     lockForImpact() {
       impactTimeMs = clock.getMonotonicTimeMs()
-      if (impactTimeMs - lockWriteTimeMs < LOCK_WRITE_INTERVAL_MS) return
-      lockWriteTimeMs = impactTimeMs
-
       const segments = getLockableSegments(lockableSegments, impactTimeMs)
       if (openSegment) {
         segments.push(openSegment)
         scheduleImpactClose()
       }
-      segmentWriter.lockClips(segments.map(segment => segment.clip))
+      const clips = segments.map(({ clip }) => clip).filter(({ id }) => !lockedClipIds.has(id))
+      clips.forEach(({ id }) => lockedClipIds.add(id))
+      if (clips.length > 0) segmentWriter.lockClips(clips)
+    },
+
+    /** Makes the next impact lock the clip again. */
+    markUnlocked(clipId) {
+      lockedClipIds.delete(clipId)
     },
 
     /** Ends the chain: an impact in a later recording locks none of its segments. */
     reset() {
       setLockableSegments([])
+      lockedClipIds.clear()
     }
   }
 }
