@@ -11,6 +11,7 @@ it('diagnoses a check-engine light, clears it and keeps the history', async () =
   await getRow(page, 'Add vehicle').click()
   await page.getByLabel('Name', { exact: true }).fill('Focus')
   await page.getByLabel('Make', { exact: true }).fill('Ford')
+  await page.getByLabel('Odometer', { exact: true }).fill('90000')
   await tapButton(page, 'Save')
 
   await tapButton(page, 'Scan')
