@@ -21,6 +21,7 @@ export function ConnectScreen({ navigation }) {
   const status = useSelector(selectLinkStatus)
   const hasScan = useSelector(selectCurrentScan) !== null
   const isConnected = status === 'connected'
+  const isConnecting = status === 'connecting'
 
   useFocusEffect(useCallback(() => () => dispatch(stopAdapterSearch()), [dispatch]))
 
@@ -42,17 +43,20 @@ export function ConnectScreen({ navigation }) {
   return (
     <ScreenLayout title={t('obd.connect.title')} footer={<ConnectButtons onConnect={connect} />}>
       <LinkPanel />
-      {['disconnected', 'searching'].includes(status) && <DeviceList onConnect={connect} />}
-      {(isConnected || hasScan) && (
+      {!isConnecting && !isConnected && <DeviceList onConnect={connect} />}
+      {/* These rows would take the place of the adapter's, and receive a double tap on it. */}
+      {!isConnecting && (isConnected || hasScan) && (
         <Section title={t('obd.connect.withAdapter')}>
           {renderLink('FaultCodes', 'scan', 'engine-outline')}
           {isConnected && renderLink('LiveData', 'live', 'gauge')}
         </Section>
       )}
-      <Section title={t('obd.connect.withoutAdapter')}>
-        {renderLink('ScanHistory', 'history', 'history')}
-        {renderLink('CodeLookup', 'lookup', 'magnify')}
-      </Section>
+      {!isConnecting && (
+        <Section title={t('obd.connect.withoutAdapter')}>
+          {renderLink('ScanHistory', 'history', 'history')}
+          {renderLink('CodeLookup', 'lookup', 'magnify')}
+        </Section>
+      )}
     </ScreenLayout>
   )
 }

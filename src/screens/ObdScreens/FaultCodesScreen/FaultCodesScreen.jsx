@@ -94,6 +94,7 @@ export function FaultCodesScreen({ navigation }) {
       ) : (
         <>
           {vehicle}
+          <WriteFailureNotice />
           <EmptyState
             icon="engine-outline"
             title={t('obd.scan.intro.title')}
