@@ -1,17 +1,22 @@
 import { createAppState } from './appState'
 import { createBackgroundService } from './backgroundService'
+import { createBluetooth } from './bluetooth'
+import { createCamera } from './camera'
 import { createClock } from './clock'
 import { createFiles } from './files'
 import { createKeyValue } from './keyValue'
 import { createMap } from './map'
+import { createMotion } from './motion'
 import { createNetwork } from './network'
 import { createScreen } from './screen'
 import { createShare } from './share'
 import { createSql } from './sql'
 import { createSystem } from './system'
 import { createTone } from './tone'
+import { CameraPreview } from './views/CameraPreview'
 import { DatePicker } from './views/DatePicker'
 import { createTileMap } from './views/TileMap'
+import { VideoPlayer } from './views/VideoPlayer'
 
 /** Builds the device of docs/device-contract.md from the phone's libraries. It prompts for nothing. */
 export function createDevice() {
@@ -32,6 +37,9 @@ export function createDevice() {
     backgroundService: createBackgroundService(),
     share: createShare(),
     network: createNetwork(),
-    views: { DatePicker, TileMap: createTileMap(getSdk) }
+    motion: createMotion(),
+    bluetooth: createBluetooth(),
+    camera: createCamera(),
+    views: { CameraPreview, DatePicker, VideoPlayer, TileMap: createTileMap(getSdk) }
   }
 }

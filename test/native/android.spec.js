@@ -24,8 +24,9 @@ const findPermission = shortName =>
 function listDefinedResources(resourcePath) {
   const [type] = path.dirname(resourcePath).split('-')
   if (type !== 'values') return [`@${type}/${path.parse(resourcePath).name}`]
-  return Object.entries(readXml(`${RESOURCES}/${resourcePath}`).resources[0]).flatMap(
-    ([valueType, elements]) => elements.map(element => `@${valueType}/${element.name}`)
+  const [values] = readXml(`${RESOURCES}/${resourcePath}`).resources
+  return ['color', 'string', 'style'].flatMap(valueType =>
+    (values[valueType] ?? []).map(element => `@${valueType}/${element.name}`)
   )
 }
 

@@ -1,0 +1,5 @@
+import { declarePhoneAppTests } from './contracts/phoneApp'
+
+describe('index.js on ios', () => {
+  declarePhoneAppTests('ios')
+})
