@@ -1,14 +1,22 @@
 import path from 'node:path'
+
+import { GENERIC_DEFINITION_FILES } from '../../src/data/genericDefinitions'
 import { buildGenericDefinitions, buildGenericTraits } from './generic'
 import { buildMakeDefinitions, buildMakeTraits } from './makes'
 
 const DATA_DIRECTORY = path.resolve(__dirname, '../../src/data')
 
-const BUILDERS_BY_FILE_NAME = {
-  'genericDefinitions.json': buildGenericDefinitions,
-  'genericTraits.json': buildGenericTraits,
-  'makeDefinitions.json': buildMakeDefinitions,
-  'makeTraits.json': buildMakeTraits
+function buildEntriesByFileName() {
+  const genericDefinitions = buildGenericDefinitions()
+  return [
+    ...GENERIC_DEFINITION_FILES.map(({ name, codePattern }) => [
+      `genericDefinitions/${name}`,
+      genericDefinitions.filter(({ code }) => codePattern.test(code))
+    ]),
+    ['genericTraits.json', buildGenericTraits()],
+    ['makeDefinitions.json', buildMakeDefinitions()],
+    ['makeTraits.json', buildMakeTraits()]
+  ]
 }
 
 // One entry per line keeps diffs readable without the size of indented JSON.
@@ -18,12 +26,9 @@ function formatJsonArray(entries) {
 
 /** Builds each bundled data file as `{filePath, entryCount, text}`, without writing it. */
 export function buildDataFiles() {
-  return Object.entries(BUILDERS_BY_FILE_NAME).map(([fileName, buildEntries]) => {
-    const entries = buildEntries()
-    return {
-      filePath: path.join(DATA_DIRECTORY, fileName),
-      entryCount: entries.length,
-      text: formatJsonArray(entries)
-    }
-  })
+  return buildEntriesByFileName().map(([fileName, entries]) => ({
+    filePath: path.join(DATA_DIRECTORY, fileName),
+    entryCount: entries.length,
+    text: formatJsonArray(entries)
+  }))
 }

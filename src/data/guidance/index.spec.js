@@ -1,8 +1,10 @@
-import genericDefinitions from '../genericDefinitions.json'
+import { buildGenericDefinitions } from '../../../dev/definitions/generic'
 import { GUIDANCE_ENTRIES } from '.'
 
 const coveredCodes = GUIDANCE_ENTRIES.flatMap(entry => entry.codes)
-const descriptionsByCode = new Map(genericDefinitions.map(entry => [entry.code, entry.description]))
+const descriptionsByCode = new Map(
+  buildGenericDefinitions().map(entry => [entry.code, entry.description])
+)
 
 describe('guidance for common codes', () => {
   it('covers at least 200 codes', () => {

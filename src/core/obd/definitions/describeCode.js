@@ -1,3 +1,4 @@
+import { GENERIC_DEFINITION_FILES } from '../../../data/genericDefinitions'
 import { getCodeSystem, isManufacturerCode } from './codeFormat'
 import { findMake } from './makes'
 
@@ -12,7 +13,10 @@ async function findMakeDefinition(code, family) {
 }
 
 async function findGenericDefinition(code) {
-  const { default: definitions } = await import('../../../data/genericDefinitions.json')
+  const file = GENERIC_DEFINITION_FILES.find(({ codePattern }) => codePattern.test(code))
+  if (!file) return undefined
+
+  const { default: definitions } = await file.load()
   return definitions.find(definition => definition.code === code)
 }
 
