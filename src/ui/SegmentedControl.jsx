@@ -33,7 +33,7 @@ const createStyles = ({ colors, space, roundness, touchTarget }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space(0.5) },
   option: {
     flexGrow: 1,
-    minWidth: '31%',
+    flexBasis: '31%',
     minHeight: touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

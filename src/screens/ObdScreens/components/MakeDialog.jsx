@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { suggestMakes } from '../../../core/garage/vehicles'
 import { formatDefinitionSet } from '../../../core/obd/presentation'
-import { AppDialog, TextField } from '../../../ui'
-import { Suggestions } from '../../GarageScreens/components/Suggestions'
+import { AppDialog, Suggestions, TextField } from '../../../ui'
 
 const MAX_MAKE_LENGTH = 40
 

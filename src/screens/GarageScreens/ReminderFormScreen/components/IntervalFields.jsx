@@ -1,9 +1,8 @@
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { AppText } from '../../../../ui'
+import { AppText, Suggestions } from '../../../../ui'
 import { FieldRow, FormNumberField } from '../../components/FormFields'
-import { Suggestions } from '../../components/Suggestions'
 
 const SUGGESTED_PERIODS = [
   { labelKey: 'sixMonths', dayCount: 182 },

@@ -1,7 +1,8 @@
 import { View } from 'react-native'
 
-import { useStyles } from '../../../styles/useStyles'
-import { AppText, Touchable } from '../../../ui'
+import { useStyles } from '../styles/useStyles'
+import { AppText } from './AppText'
+import { Touchable } from './Touchable'
 
 /** Buttons that fill the field above them. Each of `options` is `{ value, label }`. */
 export function Suggestions({ options, onSelect, style }) {
