@@ -1,10 +1,10 @@
 import { launchStore } from '../../../dev/launchStore'
-import { insertSampleTrips } from '../../../dev/sampleData/trips'
+import { writeSampleTrips } from '../../../dev/sampleData/trips'
 import { deleteTrip, loadNewestTrips, loadOlderTrips, loadTripDetail, selectTripList } from '.'
 
 async function launchWithTrips(options) {
   const { store, database } = await launchStore()
-  await insertSampleTrips(database, { seed: 1, ...options })
+  await writeSampleTrips(database, { seed: 1, ...options })
   await store.dispatch(loadNewestTrips())
   const getTripIds = () => selectTripList(store.getState()).items.map(trip => trip.id)
   return { store, database, getTripIds }

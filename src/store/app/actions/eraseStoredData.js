@@ -1,6 +1,6 @@
 import { CodedError } from '../../../tools/codedError'
 import { selectSettings } from '../../settings'
-import { resetFeatureState } from '../appSlice'
+import { dismissToast, resetFeatureState } from '../appSlice'
 
 // Written before anything is deleted and removed last, so that a launch can finish the work.
 const ERASE_MARKER_KEY = 'erasePending'
@@ -30,5 +30,6 @@ export const eraseStoredData =
       throw new CodedError('ERASE_FAILED', cause.message, { cause })
     } finally {
       dispatch(resetFeatureState())
+      dispatch(dismissToast())
     }
   }
