@@ -72,6 +72,7 @@ describe('lists of codes', () => {
     ['fewer codes than the count', 'can11', ['43 02 03 00']],
     ['more codes than the count', 'can11', ['43 01 03 00 04 20']],
     ['a cut K-line frame', 'iso9141', ['43 01 33 02 01']],
+    ['a cut K-line frame that looks like CAN', 'unknown', ['43 01 33 01 71 03 00', '43 01 04 55']],
     ['a missing last frame', 'can11', ['008', '0: 43 03 01 01 02 02']],
     ['a missing length line', 'can11', ['0: 43 03 01 01 02 02', '1: 03 03 00 00 00 00 00']],
     ['a length line alone', 'can11', ['008', '43 00']],

@@ -11,6 +11,10 @@ const NO_FAULTS = {
   printsPadding: false,
   /** Prints no spaces between bytes. */
   omitsSpaces: false,
+  /** Sends nothing until the prompt, so that notifications are cut regardless of line ends. */
+  buffersOutput: false,
+  /** The notification at this index is lost from every reply, unless it is the last. */
+  lostChunkIndex: null,
   /** The probability that a Bluetooth notification is lost. */
   chunkLossRate: 0,
   /** The probability that a frame is lost before it is printed. */

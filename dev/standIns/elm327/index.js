@@ -50,7 +50,13 @@ export function createElm327({ clock }) {
   }
 
   function sendOutput(parts) {
-    for (const { timeMs, text } of scheduleNotifications(parts)) {
+    const timedParts = fault.buffersOutput
+      ? parts.map(({ text }) => ({ text, timeMs: parts.at(-1).timeMs }))
+      : parts
+    const notifications = scheduleNotifications(timedParts).filter(
+      ({ text }, index) => index !== fault.lostChunkIndex || text.includes('>')
+    )
+    for (const { timeMs, text } of notifications) {
       const timerId = clock.setTimeout(() => {
         pendingTimerIds.delete(timerId)
         if (getRandomNumber() >= fault.chunkLossRate) outputEmitter.emit(encodeLatin1(text))

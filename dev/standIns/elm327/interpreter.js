@@ -5,8 +5,8 @@ import { runRequest } from './runRequest'
 const RESET_MS = 900
 const AT_COMMAND_MS = 2
 const FAILED_SEARCH_MS = 5000
-const DEFAULT_SETTINGS = { hasEcho: true, hasLineFeeds: true, hasHeaders: false }
-const SETTING_BY_LETTER = { E: 'hasEcho', L: 'hasLineFeeds', H: 'hasHeaders' }
+const DEFAULT_SETTINGS = { hasEcho: true, hasLineFeeds: true, hasHeaders: false, hasSpaces: true }
+const SETTING_BY_LETTER = { E: 'hasEcho', L: 'hasLineFeeds', H: 'hasHeaders', S: 'hasSpaces' }
 
 function createTextReply(text, timeMs = AT_COMMAND_MS) {
   return [{ timeMs, text: `${text}\r\r>` }]
@@ -21,7 +21,7 @@ export function createInterpreter() {
   let foundProtocol = null
 
   function runAtCommand(command, { fault }) {
-    const [, letter, digit] = /^AT([ELH])([01])$/.exec(command) ?? []
+    const [, letter, digit] = /^AT([ELHS])([01])$/.exec(command) ?? []
     if (letter) {
       settings[SETTING_BY_LETTER[letter]] = digit === '1'
       return createTextReply('OK')
@@ -72,7 +72,8 @@ export function createInterpreter() {
   }
 
   function applySettings(text, fault) {
-    const spacedText = fault.omitsSpaces ? text.replace(/\b([0-9A-F]{1,3}:?) /g, '$1') : text
+    const omitsSpaces = fault.omitsSpaces || !settings.hasSpaces
+    const spacedText = omitsSpaces ? text.replace(/\b([0-9A-F]{1,3}:?) /g, '$1') : text
     return settings.hasLineFeeds ? spacedText.replaceAll('\r', '\r\n') : spacedText
   }
 

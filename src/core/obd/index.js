@@ -10,6 +10,7 @@
  * @property {Protocol} protocol
  * @property {(listener: () => void) => () => void} subscribeToLoss Reports a dropped link or three
  *   timeouts in a row, once. The session has then closed itself.
+ * @property {() => boolean} isOpen
  * @property {() => Promise<void>} close Disconnects without reporting a loss.
  *
  * @typedef {'can11'|'can29'|'iso9141'|'kwp'|'j1850vpw'|'j1850pwm'|'can'|'legacy'|'unknown'} Protocol

@@ -10,7 +10,7 @@ import {
 import { assembleMessages } from '../protocol/messages'
 import { parseRequest, SERVICE } from '../protocol/requests'
 import { decodeAsHex, decodePidValues } from './pidValues'
-import { decodeCodeList, decodeTruncatedCodeList } from './troubleCodes'
+import { decodeCodeList, decodeTruncatedCodeList, inferCodeListProtocol } from './troubleCodes'
 import { decodeVin, joinVinMessages, VIN_PID } from './vin'
 
 /**
@@ -100,14 +100,16 @@ function chooseError({ adapterError, isMalformed, answers, refusals, messages })
 export function decodeReply(replyText, command, format) {
   const request = parseRequest(command)
   const lines = removeEcho(splitLines(replyText), command)
-  const { messages, isDamaged } = assembleMessages(parseFrames(selectFrameLines(lines), format))
+  const frames = parseFrames(selectFrameLines(lines), format)
+  const protocol = format.protocol === 'unknown' ? inferCodeListProtocol(frames) : format.protocol
+  const { messages, isDamaged } = assembleMessages(frames)
 
   const responses = messages.filter(message => isResponseTo(request, message))
   const wholeResponses = responses.filter(message => !message.isTruncated)
   const results = (isVinRequest(request) ? joinVinMessages(wholeResponses) : wholeResponses).map(
     message => ({
       moduleId: message.moduleId,
-      value: decodeMessage(message, request, format.protocol)
+      value: decodeMessage(message, request, protocol)
     })
   )
   const answers = results.filter(result => result.value !== null)

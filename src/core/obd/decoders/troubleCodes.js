@@ -37,14 +37,15 @@ function decodeLegacyCodeList({ moduleId, bytes }) {
   return data.length > 0 && isAllZero(data) ? [] : null
 }
 
+/** Only CAN segments messages, and its count byte keeps a single frame from having 7 bytes. */
+export function inferCodeListProtocol(frames) {
+  if (frames.some(frame => frame && frame.type !== 'single')) return 'can'
+  return frames.some(frame => frame?.data.length === FRAME_DATA_BYTE_COUNT) ? 'legacy' : 'can'
+}
+
 /** Decodes a message of service 03, 07 or 0A, keeping duplicates. Returns null if it is malformed. */
 export function decodeCodeList(message, protocol) {
-  // With its count byte a CAN message has an even length, and a legacy message has 7 bytes.
-  const isCan =
-    protocol === 'unknown'
-      ? message.bytes.length !== FRAME_DATA_BYTE_COUNT
-      : isCanProtocol(protocol)
-  return isCan ? decodeCanCodeList(message.bytes) : decodeLegacyCodeList(message)
+  return isCanProtocol(protocol) ? decodeCanCodeList(message.bytes) : decodeLegacyCodeList(message)
 }
 
 /** Returns the whole codes at the start of a CAN message that lost its later frames. */

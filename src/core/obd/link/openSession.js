@@ -5,6 +5,7 @@ import { formatPidRequest, SERVICE } from '../protocol/requests'
 import { findVehicle, resetAdapter, sendAdapterCommand } from './initialiseAdapter'
 import { createModuleRegistry } from './moduleRegistry'
 import { createRequester, requestWithRetry } from './requester'
+import { createTextLayout } from './textLayout'
 import { createObdTransport } from './transport'
 
 const HIGHEST_PID = Math.max(...PIDS.map(pid => pid.id))
@@ -37,6 +38,7 @@ async function initialiseSession({ transport, channel, clock, onStep }) {
     clock,
     modules: createModuleRegistry(),
     request: createRequester({ transport, clock, format }),
+    textLayout: createTextLayout(transport),
     // A scan, a clear and a poll each have the link to themselves.
     runExclusive: createSerialQueue(),
     isOpen: transport.isOpen,

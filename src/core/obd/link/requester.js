@@ -5,7 +5,7 @@ import { mayBeJ1850 } from '../protocol/protocols'
 import { sendAdapterCommand } from './initialiseAdapter'
 import { sendAllowingTimeout } from './transport'
 
-export const MAX_READ_ATTEMPTS = 5
+export const MAX_READ_ATTEMPTS = 6
 
 // J1850 modules built before 2002 need this long between requests.
 const J1850_REQUEST_GAP_MS = 100

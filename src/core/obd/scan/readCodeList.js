@@ -4,47 +4,51 @@ import { MAX_READ_ATTEMPTS } from '../link/requester'
 import { isCanProtocol } from '../protocol/protocols'
 import { createProblem, findReplyProblems } from './completeness'
 
-/** Returns a Map of `{ code, moduleId }` by a key that is equal for equal entries. */
-function indexCodes(answers) {
+/**
+ * @typedef {object} Attempt
+ * @property {import('../decoders/decodeReply').Reply} reply
+ * @property {Map<string, {code: string, moduleId: string|null}>} codes
+ * @property {object[]} problems
+ * @property {boolean} isCompact The text layout of the reply; textLayout.js says why it matters.
+ */
+
+function indexCodes({ answers, truncatedAnswers }) {
   return new Map(
-    answers.flatMap(({ moduleId, value }) =>
+    [...answers, ...truncatedAnswers].flatMap(({ moduleId, value }) =>
       value.map(code => [`${moduleId} ${code}`, { code, moduleId }])
     )
   )
 }
 
-/**
- * A lost notification can join two lines into one that is well formed and holds a code that no
- * module sent. So a code from replies that failed a check is believed only if two of them have it.
- */
-function findRepeatedCodes(replies) {
-  const seenKeys = new Set()
-  const repeatedCodes = new Map()
-  for (const { answers, truncatedAnswers } of replies) {
-    for (const [key, entry] of indexCodes([...answers, ...truncatedAnswers])) {
-      if (seenKeys.has(key)) repeatedCodes.set(key, entry)
-      seenKeys.add(key)
-    }
-  }
-  return [...repeatedCodes.values()]
+function hasAllCodesOf(attempt, otherAttempt) {
+  return [...otherAttempt.codes.keys()].every(key => attempt.codes.has(key))
 }
 
-/** CAN messages declare their length, so nothing can be missing once every module is accounted for. */
-function isSelfVerifying(session, { answers, refusals }, moduleIds) {
-  const missingIds = findMissingModuleIds(moduleIds, [...answers, ...refusals])
-  return isCanProtocol(session.protocol) && moduleIds.length > 0 && missingIds.length === 0
-}
-
-/** True if `reply` repeats an earlier reply, and no intact earlier reply had more in it. */
-function isConfirmed(reply, earlierReplies) {
-  const codes = indexCodes(reply.answers)
-  const earlierKeyLists = earlierReplies
-    .filter(earlierReply => findReplyProblems(earlierReply).length === 0)
-    .map(earlierReply => [...indexCodes(earlierReply.answers).keys()])
+/** True if an intact reply in the other layout had the same codes, and none had any others. */
+function isConfirmed(attempt, earlierAttempts) {
+  const intactAttempts = earlierAttempts.filter(({ reply }) => !reply.isDamaged)
   return (
-    earlierKeyLists.every(keys => keys.every(key => codes.has(key))) &&
-    earlierKeyLists.some(keys => keys.length === codes.size)
+    intactAttempts.every(other => hasAllCodesOf(attempt, other)) &&
+    intactAttempts.some(
+      other => other.isCompact !== attempt.isCompact && hasAllCodesOf(other, attempt)
+    )
   )
+}
+
+/** Keeps the codes that were read in both layouts, and the most specific problems. */
+function summariseFailedAttempts(attempts) {
+  const [spacedCodes, compactCodes] = [false, true].map(isCompact => {
+    const layoutAttempts = attempts.filter(attempt => attempt.isCompact === isCompact)
+    return new Map(layoutAttempts.flatMap(attempt => [...attempt.codes]))
+  })
+  const failedAttempts = attempts.filter(attempt => attempt.problems.length > 0)
+  const reportedAttempt =
+    failedAttempts.findLast(({ reply }) => !reply.isDamaged) ?? failedAttempts.at(-1)
+  return {
+    codes: [...spacedCodes].filter(([key]) => compactCodes.has(key)).map(([, entry]) => entry),
+    answers: [],
+    problems: reportedAttempt?.problems ?? [createProblem('damagedReply')]
+  }
 }
 
 /**
@@ -56,31 +60,48 @@ function isConfirmed(reply, earlierReplies) {
  * @param {() => (string|null)[]} options.getModuleIds The modules that may answer.
  * @param {(reply: object, earlierReplies: object[]) => object[]|Promise<object[]>} options.findProblems
  *   Checks an intact reply against other evidence.
+ * @param {number} [options.minAttemptsIfSilent] The attempts to make before accepting a reply in
+ *   which one of the modules is absent.
  * @returns {Promise<{codes: object[], answers: object[], problems: object[]}>}
  */
-export async function readCodeList(session, { command, getModuleIds, findProblems }) {
-  const replies = []
-  let intactReplyProblems = []
-  let damagedReplyProblems = [createProblem('damagedReply')]
+export async function readCodeList(session, options) {
+  const { command, getModuleIds, findProblems, minAttemptsIfSilent = 0 } = options
+  const attempts = []
 
-  while (replies.length < MAX_READ_ATTEMPTS && replies.filter(isBusDown).length < 2) {
+  async function runAttempt() {
     const reply = await session.request(command)
     const replyProblems = findReplyProblems(reply)
-    const problems = replyProblems.length > 0 ? replyProblems : await findProblems(reply, replies)
-    const isWhole =
-      problems.length === 0 &&
-      (isSelfVerifying(session, reply, getModuleIds()) || isConfirmed(reply, replies))
-    if (isWhole) {
-      return { codes: [...indexCodes(reply.answers).values()], answers: reply.answers, problems }
+    const earlierReplies = attempts.map(attempt => attempt.reply)
+    return {
+      reply,
+      codes: indexCodes(reply),
+      problems:
+        replyProblems.length > 0 ? replyProblems : await findProblems(reply, earlierReplies),
+      isCompact: session.textLayout.isCompact()
     }
-    if (reply.isDamaged) damagedReplyProblems = problems
-    else intactReplyProblems = problems
-    replies.push(reply)
   }
 
-  return {
-    codes: findRepeatedCodes(replies),
-    answers: [],
-    problems: intactReplyProblems.length > 0 ? intactReplyProblems : damagedReplyProblems
+  function isWhole(attempt) {
+    if (attempt.problems.length > 0) return false
+    const messages = [...attempt.reply.answers, ...attempt.reply.refusals]
+    if (messages.length === 0 || findMissingModuleIds(getModuleIds(), messages).length > 0) {
+      return attempts.length + 1 >= minAttemptsIfSilent && isConfirmed(attempt, attempts)
+    }
+    // CAN messages declare their length, so with every module present no line can be missing.
+    return isCanProtocol(session.protocol) || isConfirmed(attempt, attempts)
   }
+
+  while (attempts.length < MAX_READ_ATTEMPTS) {
+    const attemptToConfirm =
+      attempts.findLast(({ problems }) => problems.length === 0) ?? attempts.at(-1)
+    if (attemptToConfirm) await session.textLayout.setCompact(!attemptToConfirm.isCompact)
+
+    const attempt = await runAttempt()
+    if (isWhole(attempt)) {
+      return { codes: [...attempt.codes.values()], answers: attempt.reply.answers, problems: [] }
+    }
+    attempts.push(attempt)
+    if (attempts.length > 1 && isBusDown(attempt.reply)) break
+  }
+  return summariseFailedAttempts(attempts)
 }

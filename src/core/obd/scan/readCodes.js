@@ -5,6 +5,9 @@ import { isCanProtocol } from '../protocol/protocols'
 import { createProblem, findCountProblems, listModuleIds } from './completeness'
 import { readCodeList } from './readCodeList'
 
+// A module that does not offer a service looks the same as one whose answer was lost.
+const MIN_UNCOUNTED_ATTEMPTS_IF_SILENT = 4
+
 export function getStatusModuleIds(session) {
   return session.modules.getModuleIds(PID.monitorStatus)
 }
@@ -72,5 +75,10 @@ export function readUncountedCodes(session, command) {
   }
 
   const getModuleIds = () => getStatusModuleIds(session)
-  return readCodeList(session, { command, getModuleIds, findProblems })
+  return readCodeList(session, {
+    command,
+    getModuleIds,
+    findProblems,
+    minAttemptsIfSilent: MIN_UNCOUNTED_ATTEMPTS_IF_SILENT
+  })
 }

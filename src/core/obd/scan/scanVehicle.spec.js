@@ -153,6 +153,17 @@ describe('a scan is complete', () => {
     expect(scan).toEqual(await scanCar('faulty'))
   })
 
+  it('with a pending code whose line is lost three times', async () => {
+    const replies = { '07': Array(3).fill('NO DATA') }
+    const scan = await scanCar({ modules: [{ pendingCodes: ['P0300'] }] }, { replies })
+    expect(scan).toMatchObject({ isComplete: true, codes: [{ code: 'P0300' }] })
+  })
+
+  it('on K-line when every second reply is damaged', async () => {
+    const replies = { '03': ['48 6B', undefined, '48 6B', undefined, '48 6B'] }
+    expect((await scanCar('kLine', { replies })).isComplete).toBe(true)
+  })
+
   it('when a module lists one code twice', async () => {
     const car = {
       protocol: 'kwp',
@@ -227,9 +238,19 @@ describe('a scan is incomplete', () => {
 
   it('without a code that only one suspect reply held', async () => {
     // The start of "7E8 04 43 01 03 01" joined to the end of "7E9 04 43 01 07 00".
-    const replies = { '03': ['7E8 04 43 01 03 00', ...Array(4).fill('BUFFER FULL')] }
+    const replies = { '03': ['7E8 04 43 01 03 00', ...Array(5).fill('BUFFER FULL')] }
     const modules = [{ storedCodes: ['P0301'] }, { storedCodes: ['P0700'] }]
     expect(await scanCar({ modules }, { replies })).toMatchObject({ isComplete: false, codes: [] })
+  })
+
+  it('without the code that losing the same notification would invent every time', async () => {
+    const car = { modules: [{ storedCodes: ['P0301'] }, { storedCodes: ['P0700'] }] }
+    const adapterFault = { ignoredCommands: ['ATE0'] }
+    const prepare = ({ controls }) =>
+      controls.setAdapterFault({ ...adapterFault, buffersOutput: true, lostChunkIndex: 1 })
+    const scan = await scanCar(car, { adapterFault, prepare })
+    expect(scan.isComplete).toBe(false)
+    expect(listCodes(scan)).not.toContain('P0300')
   })
 
   it('when two long lists interleave without headers, and mixes none of their codes', async () => {
