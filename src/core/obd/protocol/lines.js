@@ -20,7 +20,7 @@ const ADAPTER_ERRORS = [
 const PROGRESS_TEXT = /^(SEARCHING|BUS ?INIT(?![:. ]*ERROR)[:. ]*(OK)?|[. ])+/i
 const PRINTABLE_SPAN = /[!-~](.*[!-~])?/
 const FRAME_START = /^[0-9A-F]{2}/i
-const ADAPTER_VERSION = /ELM ?32\d|STN\d{4}|OBD.*V\d/i
+const ADAPTER_VERSION = /ELM ?32\d|STN\d{4}|OBD.{0,30}V\d/i
 
 /** Splits a reply into lines, without NULs, noise at line ends, progress text or the prompt. */
 export function splitLines(replyText) {
