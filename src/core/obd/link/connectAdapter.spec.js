@@ -100,7 +100,8 @@ describe('openSession', () => {
     let hasHeaders = false
     const channel = createScriptedChannel(command => {
       if (command.startsWith('ATH')) hasHeaders = command === 'ATH1'
-      const lines = { ATZ: 'ELM327 v1.5', ATDPN: 'A5', '0100': getSupportLine(hasHeaders) }
+      if (command === '0100') return [`${getSupportLine(hasHeaders)}\r\r>`]
+      const lines = { ATZ: 'ELM327 v1.5', ATDPN: 'A5' }
       return [`${lines[command] ?? 'OK'}\r\r>`]
     })
     return openSession({ channel, clock: createClockStandIn() })
@@ -109,6 +110,13 @@ describe('openSession', () => {
   it('opens on a vehicle that offers no PIDs', async () => {
     const session = await openScriptedSession(() => '41 00 00 00 00 00')
     expect(session.isOpen()).toBe(true)
+  })
+
+  it('finds a module whose line is lost from the first replies', async () => {
+    const lines = ['7E8 06 41 00 80 00 00 00', '7E9 06 41 00 80 00 00 00']
+    const lossyReplies = Array(5).fill(lines[0])
+    const session = await openScriptedSession(() => lossyReplies.pop() ?? lines.join('\r'))
+    expect(session.modules.getModuleIds(PID.monitorStatus)).toEqual(['7E8', '7E9'])
   })
 
   it('believes the headers over a misreported protocol', async () => {

@@ -64,7 +64,7 @@ function assertAnswered(probe) {
  * With neither headers nor a protocol number, lists of codes are told apart by their length, and
  * padding would make CAN look like K-line. An adapter that prints padding does so for 0100 too.
  */
-function refineFormat({ format, replyText }) {
+function refineFormat(format, replyText) {
   const isPaddedCan =
     format.protocol === 'unknown' &&
     splitLines(replyText).some(line => PADDED_SUPPORT_LINE.test(line))
@@ -89,7 +89,7 @@ export async function findVehicle(transport) {
   assertAnswered(formatProbe)
 
   return {
-    format: refineFormat(formatProbe),
+    format: refineFormat(formatProbe.format, searchProbe.replyText + formatProbe.replyText),
     supportReplies: [searchProbe, formatProbe].map(({ replyText, format }) =>
       decodeReply(replyText, SUPPORT_COMMAND, format)
     )

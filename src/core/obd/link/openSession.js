@@ -8,10 +8,19 @@ import { createRequester, requestWithRetry } from './requester'
 import { createTextLayout } from './textLayout'
 import { createObdTransport } from './transport'
 
+const DISCOVERY_REQUEST_COUNT = 4
 const HIGHEST_PID = Math.max(...PIDS.map(pid => pid.id))
 
 export function assertNotAborted(signal) {
   if (signal?.aborted) throw new CodedError('cancelled', 'signal aborted the connection')
+}
+
+/** Only a known module's silence is noticed, so 0100 is repeated in case its line was lost. */
+async function discoverModules(session) {
+  for (let index = 0; index < DISCOVERY_REQUEST_COUNT; index++) {
+    const reply = await requestWithRetry(session, '0100')
+    if (!reply.isDamaged) session.modules.addSupportReply(0, reply)
+  }
 }
 
 /** Each mask says whether the next one exists. */
@@ -49,6 +58,7 @@ async function initialiseSession({ transport, channel, clock, onStep }) {
     }
   }
   for (const reply of supportReplies) session.modules.addSupportReply(0, reply)
+  await discoverModules(session)
   await readFurtherSupportMasks(session)
   return session
 }

@@ -87,8 +87,8 @@ export async function readCodeList(session, options) {
     if (messages.length === 0 || findMissingModuleIds(getModuleIds(), messages).length > 0) {
       return attempts.length + 1 >= minAttemptsIfSilent && isConfirmed(attempt, attempts)
     }
-    // CAN messages declare their length, so with every module present no line can be missing.
-    return isCanProtocol(session.protocol) || isConfirmed(attempt, attempts)
+    // CAN messages declare their length, so with every module identified no line can be missing.
+    return (isCanProtocol(session.protocol) && session.hasHeaders) || isConfirmed(attempt, attempts)
   }
 
   while (attempts.length < MAX_READ_ATTEMPTS) {
