@@ -1,28 +1,34 @@
 import { createEmitter } from '../../src/tools/emitter'
 import { getDestination } from '../../src/tools/geo'
 import { BUILT_IN_START, createBuiltInDrive } from '../drives/builtInDrive'
+import { scheduleFixes } from '../drives/scheduleFixes'
 import { createObservable } from './observable'
 
 const STEADY_INTERVAL_MS = 1000
+// Two fixes with one timestamp would be a repeat.
+const MIN_INTERVAL_MS = 100
 
 /**
- * A GPS receiver. While it is watched it plays its source: the built-in drive, a steady speed or a
- * recording. Fixes are stamped with the wall time at which the source started plus their offset.
+ * A GPS receiver. Each watch plays the selected source from its start: the built-in drive, steady
+ * motion or a recording. A source is an iterator of fixes whose `timeMs`, and `arrivalMs` if it
+ * differs, count from that start.
  */
 export function createLocationStandIn({ clock }) {
   const fixes = createEmitter()
   const access = createObservable('granted')
-  const car = createObservable({ ...BUILT_IN_START, speedMps: 0, accuracyM: 5 })
-  let steadyMotion = null
+  const motion = createObservable({ speedMps: 0, courseDeg: BUILT_IN_START.courseDeg })
   let createSource = () => createBuiltInDrive(BUILT_IN_START)
+  let lastFix = null
+  let lastFixAtMs = null
   let isSignalCut = false
   let timerId = null
 
   function emitFix({ timeMs = clock.getWallTimeMs(), lat, lon, ...optionalValues }) {
     const { altitudeM = null, speedMps = null, courseDeg = null, accuracyM = null } = optionalValues
-    const fix = { timeMs, lat, lon, altitudeM, speedMps, courseDeg, accuracyM }
-    car.setValue(fix)
-    if (!isSignalCut && access.getValue() === 'granted') fixes.emit(fix)
+    lastFix = { timeMs, lat, lon, altitudeM, speedMps, courseDeg, accuracyM }
+    lastFixAtMs = clock.getMonotonicTimeMs()
+    motion.setValue({ speedMps: Math.max(speedMps, 0), courseDeg: Math.max(courseDeg, 0) })
+    if (!isSignalCut && access.getValue() === 'granted') fixes.emit(lastFix)
   }
 
   function restartSource() {
@@ -45,26 +51,26 @@ export function createLocationStandIn({ clock }) {
   }
 
   function playSource(createNewSource) {
-    steadyMotion = null
     createSource = createNewSource
     restartSource()
   }
 
-  function* generateSteadyFixes() {
-    let fix = { ...car.getValue(), ...steadyMotion, timeMs: 0 }
-    while (true) {
+  /** Continues from the last fix as if the car had had the new motion since then. */
+  function* generateSteadyFixes({ speedMps, courseDeg }) {
+    let fix = lastFix
+      ? { ...lastFix, timeMs: lastFixAtMs - clock.getMonotonicTimeMs() }
+      : { ...BUILT_IN_START, timeMs: -MIN_INTERVAL_MS }
+    for (let timeMs = Math.max(0, fix.timeMs + MIN_INTERVAL_MS); ; timeMs += STEADY_INTERVAL_MS) {
+      const position = getDestination(fix, courseDeg, (speedMps * (timeMs - fix.timeMs)) / 1000)
+      fix = { ...fix, ...position, timeMs, speedMps, courseDeg, accuracyM: 5 }
       yield fix
-      const stepM = (fix.speedMps * STEADY_INTERVAL_MS) / 1000
-      const position = getDestination(fix, fix.courseDeg, stepM)
-      fix = { ...fix, ...position, timeMs: fix.timeMs + STEADY_INTERVAL_MS }
     }
   }
 
   function setSteadyMotion(changes) {
-    const { speedMps, courseDeg } = steadyMotion ?? car.getValue()
-    steadyMotion = { speedMps: speedMps ?? 0, courseDeg: courseDeg ?? 0, ...changes }
-    createSource = generateSteadyFixes
-    restartSource()
+    const steadyMotion = { ...motion.getValue(), ...changes }
+    motion.setValue(steadyMotion)
+    playSource(() => generateSteadyFixes(steadyMotion))
   }
 
   return {
@@ -84,23 +90,33 @@ export function createLocationStandIn({ clock }) {
 
     controls: {
       access,
-      car,
+      motion,
       emitFix,
       setAccess: access.setValue,
       setSpeedMps: speedMps => setSteadyMotion({ speedMps }),
       setCourseDeg: courseDeg => setSteadyMotion({ courseDeg }),
-      playBuiltInDrive: () => playSource(() => createBuiltInDrive(BUILT_IN_START)),
-      playDrive: recordedFixes =>
-        playSource(() =>
-          recordedFixes
-            .map(fix => ({ ...fix, timeMs: fix.timeMs - recordedFixes[0].timeMs }))
-            .values()
-        ),
+
+      /** Starts the built-in drive from the current position. */
+      playBuiltInDrive() {
+        const { lat, lon } = lastFix ?? BUILT_IN_START
+        playSource(() => createBuiltInDrive({ ...BUILT_IN_START, lat, lon }))
+      },
+
+      /** Returns the playing time in milliseconds. */
+      playDrive(recordedFixes) {
+        const scheduledFixes = scheduleFixes(recordedFixes)
+        playSource(() => scheduledFixes.values())
+        return scheduledFixes.at(-1).arrivalMs
+      },
+
       /** Leaves `emitFix` as the only source of fixes. */
       stopAutomaticFixes: () => playSource(() => [].values()),
+
+      /** The car drives on while the signal is cut, as in a tunnel. */
       setSignalCut(isCut) {
         isSignalCut = isCut
       },
+
       getListenerCount: fixes.getListenerCount
     }
   }

@@ -28,10 +28,15 @@ const recoverInterruptedTrips =
     // A full disk must not fail the launch. The next trip or launch repeats the recovery.
     repositories.tripRecording.markInterruptedTrips().catch(() => {})
 
+const shutDownRecorder =
+  () =>
+  (dispatch, getState, { services }) =>
+    services.tripRecorder.shutDown()
+
 export const driveModule = {
   reducers: { drive: driveSlice.reducer },
   createRepositories: database => ({ tripRecording: createTripRecordingRepository(database) }),
   createServices: context => ({ tripRecorder: createTripRecorder(context) }),
   initialize: recoverInterruptedTrips,
-  shutDown: stopTrip
+  shutDown: shutDownRecorder
 }

@@ -1,99 +1,51 @@
-import { nanoid } from '@reduxjs/toolkit'
+import { endTrip, publishChanges } from './driveSlice'
+import { startTripSession } from './tripSession'
 
-import { getDistanceM } from '../../tools/geo'
-import { convertSpeed } from '../../tools/units'
-import { selectSettings } from '../settings'
-import { beginTrip, endTrip, selectDrive, updateDrive } from './driveSlice'
-import { createLocationFeed } from './locationFeed'
-import { createTimer } from './timer'
-
-function createTripSession(context, onStopRequest) {
-  const { device, dispatch, getState, repositories } = context
-  const { clock } = device
-  const startedAtMonotonicMs = clock.getMonotonicTimeMs()
-  const trip = { id: nanoid(), vehicleId: null, startedAt: clock.getWallTimeMs() }
-  const totals = { distanceM: 0, movingS: 0, maxSpeedMps: 0 }
-  const points = []
-  let overLimitCount = 0
-  const publish = changes => dispatch(updateDrive(changes))
-  const staleTimer = createTimer(clock, () => publish({ signal: 'stale', isOverLimit: false }))
-  const lostTimer = createTimer(clock, () => publish({ signal: 'lost', speedMps: null }))
-
-  function onFix(fix) {
-    const previous = points.at(-1)
-    const point = { ...fix, elapsedMs: clock.getMonotonicTimeMs() - startedAtMonotonicMs }
-    let { route } = selectDrive(getState())
-    if (previous && fix.speedMps > 0) {
-      totals.distanceM += getDistanceM(previous, fix)
-      totals.movingS += 1
-      totals.maxSpeedMps = Math.max(totals.maxSpeedMps, fix.speedMps)
-    }
-    if (!previous || fix.speedMps > 0) {
-      points.push(point)
-      route = [...route.slice(-199), { lat: fix.lat, lon: fix.lon }]
-    }
-    const { speedLimit, speedUnit, alertOn } = selectSettings(getState())
-    const isOver = alertOn && Math.round(convertSpeed(fix.speedMps, speedUnit)) > speedLimit
-    overLimitCount = isOver ? overLimitCount + 1 : 0
-    if (overLimitCount === 3) device.tone.playAlert()
-    staleTimer.restart(3000)
-    lostTimer.restart(5000)
-    publish({
-      signal: 'live',
-      speedMps: fix.speedMps,
-      headingDeg: Math.round(fix.courseDeg) % 360,
-      altitudeM: fix.altitudeM,
-      distanceM: totals.distanceM,
-      isOverLimit: overLimitCount >= 3,
-      route
-    })
-  }
-
-  const onAccessChange = access => publish({ access })
-  const feed = createLocationFeed(context, { onFix, onAccessChange, onStopRequest })
-  dispatch(beginTrip({ startedAtMonotonicMs }))
-
-  return {
-    requestAccess: feed.requestAccess,
-    async finish() {
-      feed.close()
-      staleTimer.stop()
-      lostTimer.stop()
-      publish({ status: 'stopping' })
-      if (points.length > 0) {
-        await repositories.tripRecording.saveProgress({
-          trip: {
-            ...trip,
-            ...totals,
-            state: 'finished',
-            endedAt: clock.getWallTimeMs(),
-            durationS: (clock.getMonotonicTimeMs() - startedAtMonotonicMs) / 1000,
-            avgSpeedMps: totals.distanceM / Math.max(1, totals.movingS)
-          },
-          firstPointIndex: 0,
-          points
-        })
-      }
-      await feed.stopBackgroundTask()
-      return points.length > 0 ? trip.id : null
-    }
-  }
-}
-
-/** Runs at most one trip at a time. */
+/** Runs one trip at a time, and retries the final write of a trip that ended on a full disk. */
 export function createTripRecorder(context) {
+  const { device, dispatch } = context
+  const unsavedSessions = new Set()
   let session = null
   let stopPromise = null
+  let unsubscribeFromAppState = null
+
+  function stopRetrying() {
+    unsavedSessions.clear()
+    unsubscribeFromAppState?.()
+    unsubscribeFromAppState = null
+  }
+
+  async function retryUnsavedSessions() {
+    for (const unsavedSession of unsavedSessions) {
+      if (!(await unsavedSession.saveFinishedTrip())) return
+      unsavedSessions.delete(unsavedSession)
+    }
+    stopRetrying()
+    if (!session) dispatch(publishChanges({ hasWriteError: false }))
+  }
 
   async function finishSession() {
-    const tripId = await session.finish()
+    session.finish()
+    dispatch(publishChanges({ status: 'stopping' }))
+    const isSaved = await session.saveFinishedTrip()
+    dispatch(publishChanges({ hasWriteError: !isSaved }))
+    if (!isSaved) {
+      unsavedSessions.add(session)
+      // Space is freed either in another app or in this one before leaving it.
+      unsubscribeFromAppState ??= device.appState.subscribe(retryUnsavedSessions)
+    }
+    await session.stopBackgroundTask()
+
+    const tripId = session.getSavedTripId()
     session = null
     stopPromise = null
-    context.dispatch(endTrip({ tripId }))
+    dispatch(endTrip({ tripId }))
   }
 
   async function stop() {
-    if (session) await (stopPromise ??= finishSession())
+    if (!session) return
+    stopPromise ??= finishSession()
+    await stopPromise
   }
 
   return {
@@ -101,12 +53,18 @@ export function createTripRecorder(context) {
 
     async start() {
       if (session) return
-      session = createTripSession(context, stop)
+      session = startTripSession(context, stop)
       await session.requestAccess()
     },
 
     async requestAccess() {
       await session?.requestAccess()
+    },
+
+    async shutDown() {
+      await stop()
+      await retryUnsavedSessions()
+      stopRetrying()
     }
   }
 }

@@ -1,0 +1,69 @@
+import { getMedian } from '../benchmarks/support/statistics'
+
+const DEFAULT_INTERVAL_MS = 1000
+const MAX_FIRST_INTERVAL_MS = 30 * 1000
+const MAX_EARLY_INTERVAL_MS = 10 * 60 * 1000
+const MAX_CACHED_FIX_COUNT = 5
+const MAX_GAP_MS = 24 * 60 * 60 * 1000
+const MAX_FAULT_FIX_COUNT = 600
+
+/** The nearest forward step that undoes the backward step at `index`, or undefined. */
+function findCancellingIndex(intervalsMs, index) {
+  for (let offset = 1; offset <= MAX_FAULT_FIX_COUNT; offset++) {
+    const [largerIndex] = [index + offset, index - offset]
+      .filter(otherIndex => intervalsMs[otherIndex] + intervalsMs[index] >= 0)
+      .sort((first, second) => intervalsMs[second] - intervalsMs[first])
+    if (largerIndex !== undefined) return largerIndex
+  }
+}
+
+/** The time between the arrivals of consecutive fixes. */
+function estimateArrivalIntervalsMs(fixes) {
+  const intervalsMs = fixes.slice(1).map((fix, index) => fix.timeMs - fixes[index].timeMs)
+  const plausibleIntervalsMs = intervalsMs.filter(value => value > 0 && value < MAX_GAP_MS)
+  const typicalMs = getMedian(plausibleIntervalsMs) ?? DEFAULT_INTERVAL_MS
+
+  for (let index = 0; index < intervalsMs.length; index++) {
+    if (intervalsMs[index] >= 0) continue
+    const cancellingIndex = findCancellingIndex(intervalsMs, index)
+    if (cancellingIndex === undefined) {
+      intervalsMs[index] = typicalMs
+    } else {
+      const totalMs = intervalsMs[index] + intervalsMs[cancellingIndex]
+      intervalsMs[index] = Math.min(typicalMs, totalMs / 2)
+      intervalsMs[cancellingIndex] = totalMs - intervalsMs[index]
+    }
+  }
+
+  return intervalsMs.map(value => (value < MAX_GAP_MS ? value : typicalMs))
+}
+
+/** The number of fixes at the start that are too old to belong to the recording. */
+function countCachedFixes(intervalsMs) {
+  const lastCachedIndex = intervalsMs
+    .slice(0, MAX_CACHED_FIX_COUNT)
+    .findLastIndex((intervalMs, index) => {
+      const limitMs = index === 0 ? MAX_FIRST_INTERVAL_MS : MAX_EARLY_INTERVAL_MS
+      return intervalMs > limitMs && intervalMs > 2 * intervalsMs[index + 1]
+    })
+  return lastCachedIndex + 1
+}
+
+/**
+ * A recording has timestamps but no arrival times, and the two differ wherever a timestamp is
+ * wrong. This adds an estimated `arrivalMs` to each fix, and shifts every `timeMs` to the same time
+ * axis. Wrong timestamps stay as wrong as they were.
+ */
+export function scheduleFixes(fixes) {
+  const intervalsMs = estimateArrivalIntervalsMs(fixes)
+  const firstLiveIndex = countCachedFixes(intervalsMs)
+  const arrivalsMs = [0]
+  for (const intervalMs of intervalsMs.fill(0, 0, firstLiveIndex)) {
+    arrivalsMs.push(arrivalsMs.at(-1) + intervalMs)
+  }
+  return fixes.map((fix, index) => ({
+    ...fix,
+    timeMs: fix.timeMs - fixes[firstLiveIndex].timeMs,
+    arrivalMs: arrivalsMs[index]
+  }))
+}

@@ -1,0 +1,121 @@
+import { getDistanceM } from '../../tools/geo'
+import { getIntervalS, getSegmentSpeedMps, isAccurate, isSamePosition } from './fix'
+import { isReachable } from './reachability'
+import { MAX_CONTINUOUS_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
+
+const CONFIRMATION = { fixCount: 3, durationS: 10 }
+const PENDING_LIMIT = { fixCount: 10, durationS: 30 }
+
+const isContinuous = (node, fix) => getIntervalS(node.fix, fix) <= MAX_CONTINUOUS_INTERVAL_S
+
+function hasReached(fixes, { fixCount, durationS }) {
+  return fixes.length >= fixCount && getIntervalS(fixes[0], fixes.at(-1)) >= durationS
+}
+
+/** Whether `fix` repeats the position of `node` although the car cannot have stopped there. */
+function isFrozen(node, fix) {
+  const carriedSpeedMps = isContinuous(node, fix) ? node.segmentSpeedMps : 0
+  return isSamePosition(node.fix, fix) && (fix.speedMps ?? carriedSpeedMps) >= MIN_DRIVING_SPEED_MPS
+}
+
+/** A node is the end of `chain`: pending fixes that a car could have driven through in order. */
+function createNode(parent, fix) {
+  if (!parent) return { fix, chain: [fix], pathM: 0, segmentSpeedMps: null, isAnchored: false }
+  return {
+    fix,
+    chain: [...parent.chain, fix],
+    pathM: parent.pathM + getDistanceM(parent.fix, fix),
+    segmentSpeedMps: getSegmentSpeedMps(parent.fix, fix),
+    isAnchored: parent.isAnchored
+  }
+}
+
+/** Prefers a chain from the anchor, then the one with most fixes, then the shortest path. */
+function findBestNode(nodes) {
+  const compareNodes = (first, second) =>
+    second.isAnchored - first.isAnchored ||
+    second.chain.length - first.chain.length ||
+    first.pathM - second.pathM
+  return [...nodes].sort(compareNodes)[0]
+}
+
+/**
+ * Separates the car's track from position jumps.
+ *
+ * A fix that directly continues from the anchor, the last trusted position, is settled at once.
+ * At the start, after a gap and after a jump, fixes stay pending until one chain of them has lasted
+ * long enough to be trusted. If that chain cannot be reached from the anchor, the track re-anchors.
+ *
+ * Fixes are returned as samples, with a `positionStatus` of `accepted`, `reanchored` or `rejected`.
+ */
+export function createPositionFilter() {
+  let anchor = null
+  let pendingFixes = []
+  let nodes = []
+
+  function classifyPendingFixes(node) {
+    return pendingFixes.map(fix => {
+      if (!node?.chain.includes(fix)) return { ...fix, positionStatus: 'rejected' }
+      const isReanchored = !node.isAnchored && fix === node.chain[0]
+      return { ...fix, positionStatus: isReanchored ? 'reanchored' : 'accepted' }
+    })
+  }
+
+  function settlePendingFixes(node) {
+    const samples = classifyPendingFixes(node)
+    if (node) anchor = { ...node, chain: [], pathM: 0, isAnchored: true }
+    pendingFixes = []
+    nodes = []
+    return samples
+  }
+
+  function findLeadingNode() {
+    return findBestNode(nodes.filter(node => !node.isIsolated && (node.isAnchored || !anchor)))
+  }
+
+  function isConfirmed(parent, fix) {
+    const leadingFixCount = findLeadingNode()?.chain.length ?? 0
+    return (
+      parent.chain.length >= leadingFixCount && hasReached([...parent.chain, fix], CONFIRMATION)
+    )
+  }
+
+  /** Returns the samples that `fix` settles. */
+  function addPosition(fix, previous) {
+    const hasRecentPrevious = previous !== null && isContinuous(previous, fix)
+    const continuesPrevious = hasRecentPrevious && isReachable(previous, fix)
+    let parent = continuesPrevious
+      ? previous
+      : findBestNode([anchor, ...nodes].filter(node => node && isReachable(node, fix)))
+
+    const samples = []
+    if (parent && isConfirmed(parent, fix)) {
+      samples.push(...settlePendingFixes(parent))
+      parent = anchor
+    }
+
+    const continuesParent = Boolean(parent) && isContinuous(parent, fix)
+    const node = { ...createNode(parent, fix), isIsolated: hasRecentPrevious && !continuesParent }
+    pendingFixes.push(fix)
+    nodes.push(node)
+    if (parent === anchor && continuesPrevious) samples.push(...settlePendingFixes(node))
+    return samples
+  }
+
+  return {
+    /** Returns the newly `settled` samples, and the `pending` ones as they are classified so far. */
+    addFix(fix) {
+      const isOverdue = hasReached(pendingFixes, PENDING_LIMIT)
+      const settled = isOverdue ? settlePendingFixes(findLeadingNode()) : []
+      const previous = nodes.at(-1) ?? anchor
+
+      if (isAccurate(fix) && !(previous && isFrozen(previous, fix))) {
+        settled.push(...addPosition(fix, previous))
+      } else {
+        pendingFixes.push(fix)
+        if (nodes.length === 0) settled.push(...settlePendingFixes(null))
+      }
+      return { settled, pending: classifyPendingFixes(findLeadingNode()) }
+    }
+  }
+}

@@ -1,0 +1,114 @@
+import { getDistanceM } from '../../tools/geo'
+import { getIntervalS } from './fix'
+import { getDriftRadiusM } from './movement'
+import { MAX_CONTINUOUS_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
+
+// Harder acceleration is accepted when the positions show it too.
+const ORDINARY_ACCELERATION_MPS2 = 4
+const MAX_BRAKING_MPS2 = 12
+const SPEED_NOISE_MPS = 1
+const CONTRADICTION_MARGIN_MPS = 10
+// Under constant acceleration the share is one half. Receivers' positions lag, hence the margin.
+const MIN_CORROBORATING_SHARE = 0.35
+const CREEP_RADIUS_FACTOR = 4
+const MAX_SUPPORT_AGE_MS = 12000
+const DERIVATION_DELAY_S = 1.5
+
+/**
+ * - `accepted` is the latest accepted speed: `{ speedMps, elapsedMs, isDerived }`.
+ * - `firstZero` is the first position of the current series of fixes that report 0.
+ * - `isZeroUnknown` is set once the receiver has kept reporting 0 while it moved away.
+ */
+export const INITIAL_SPEED_FILTER = { accepted: null, firstZero: null, isZeroUnknown: false }
+
+/** Whether the mean speed of `segment` reflects a change from `baseMps` to `speedMps`. */
+export function isCorroborated(speedMps, baseMps, segment) {
+  if (!segment) return false
+  return (segment.speedMps - baseMps) / (speedMps - baseMps) >= MIN_CORROBORATING_SHARE
+}
+
+function isOrdinaryChange(changeMps, intervalS) {
+  const limitMps2 = changeMps > 0 ? ORDINARY_ACCELERATION_MPS2 : MAX_BRAKING_MPS2
+  return Math.abs(changeMps) <= limitMps2 * intervalS + SPEED_NOISE_MPS
+}
+
+function isReportedSpeedCredible(accepted, sample, segment) {
+  const { speedMps } = sample
+  const isSegmentShort = segment !== null && segment.intervalS <= MAX_CONTINUOUS_INTERVAL_S
+  if (isSegmentShort && speedMps > 2 * segment.speedMps + CONTRADICTION_MARGIN_MPS) return false
+  if (!accepted || speedMps === accepted.speedMps) return true
+  if (isCorroborated(speedMps, accepted.speedMps, segment)) return true
+
+  // Android reports an unknown speed as 0, so a sudden stop needs positions that show it.
+  const wasDriving =
+    Math.min(accepted.speedMps, segment?.speedMps ?? Infinity) >= MIN_DRIVING_SPEED_MPS
+  if (speedMps === 0 && wasDriving) return false
+
+  // While positions show no change of speed, the passing of time makes none more credible.
+  const intervalS = Math.min(getIntervalS(accepted, sample), segment?.intervalS ?? Infinity)
+  return isOrdinaryChange(speedMps - accepted.speedMps, intervalS)
+}
+
+/** Returns null while the positions give no credible speed. */
+function getDerivedSpeedMps(accepted, movement) {
+  const { speedMps, position, earlierPositions, run } = movement
+  if (speedMps === null) return null
+  if (!accepted) {
+    if (run.isSustained) return speedMps
+    return speedMps < MIN_DRIVING_SPEED_MPS || run.pathM === 0 ? 0 : null
+  }
+  const intervalS = getIntervalS(accepted, position)
+  if (!accepted.isDerived && intervalS < DERIVATION_DELAY_S) return null
+  if (!run.isSustained) return 0
+  // The median of three segments already excludes a spike.
+  const isCredible =
+    earlierPositions.length >= 3 ||
+    accepted.speedMps === 0 ||
+    isOrdinaryChange(speedMps - accepted.speedMps, intervalS)
+  return isCredible ? speedMps : null
+}
+
+function trackZeroReports({ firstZero, isZeroUnknown }, sample, movement) {
+  if (sample.speedMps > 0) return { firstZero: null, isZeroUnknown: false }
+  if (sample.speedMps === null || movement?.position !== sample) return { firstZero, isZeroUnknown }
+  if (!firstZero || sample.positionStatus === 'reanchored') {
+    return { firstZero: sample, isZeroUnknown }
+  }
+  const radiusFactor = movement.run.isSustained ? 1 : CREEP_RADIUS_FACTOR
+  const hasMovedOn = getDistanceM(firstZero, sample) > radiusFactor * getDriftRadiusM(movement)
+  return { firstZero, isZeroUnknown: isZeroUnknown || hasMovedOn }
+}
+
+/**
+ * Accepts the sample's reported speed if it is credible, or else the speed derived from positions.
+ * If neither is, `accepted` keeps its identity.
+ *
+ * `segment` is `{ speedMps, intervalS }` from the previous accepted position to the sample's, or
+ * null. `movement` already includes the sample.
+ */
+export function advanceSpeedFilter(filter, sample, { segment, movement }) {
+  const zeroReports = trackZeroReports(filter, sample, movement)
+  const acceptSpeed = (speedMps, isDerived) => ({
+    ...zeroReports,
+    accepted: { speedMps, elapsedMs: sample.elapsedMs, isDerived }
+  })
+
+  const isReported = sample.speedMps !== null && !zeroReports.isZeroUnknown
+  if (isReported && isReportedSpeedCredible(filter.accepted, sample, segment)) {
+    return acceptSpeed(sample.speedMps, false)
+  }
+  const derivedSpeedMps =
+    movement?.position === sample ? getDerivedSpeedMps(filter.accepted, movement) : null
+  if (derivedSpeedMps !== null) return acceptSpeed(derivedSpeedMps, true)
+  return { ...zeroReports, accepted: filter.accepted }
+}
+
+/**
+ * Whether nothing recent supports `speedMps`, as at the start or after a gap. It could be a spike,
+ * so the display waits for the next fix.
+ */
+export function isUnsupported({ speedMps, elapsedMs, isDerived }, previous, segment) {
+  if (isDerived || (previous && elapsedMs - previous.elapsedMs <= MAX_SUPPORT_AGE_MS)) return false
+  const supportedMps = Math.max(previous?.speedMps ?? 0, segment?.speedMps ?? 0)
+  return speedMps >= supportedMps + MIN_DRIVING_SPEED_MPS
+}
