@@ -9,17 +9,35 @@ const MAX_FAULT_FIX_COUNT = 600
 
 /** The nearest forward step that undoes the backward step at `index`, or undefined. */
 function findCancellingIndex(intervalsMs, index) {
+  const stepMs = -intervalsMs[index]
   for (let offset = 1; offset <= MAX_FAULT_FIX_COUNT; offset++) {
+    // Further away, a much larger forward step is an unrelated gap.
+    const maxStepMs = offset === 1 ? Infinity : 2 * stepMs
     const [largerIndex] = [index + offset, index - offset]
-      .filter(otherIndex => intervalsMs[otherIndex] + intervalsMs[index] >= 0)
+      .filter(other => intervalsMs[other] >= stepMs && intervalsMs[other] <= maxStepMs)
       .sort((first, second) => intervalsMs[second] - intervalsMs[first])
     if (largerIndex !== undefined) return largerIndex
   }
 }
 
+/** The steps between consecutive timestamps. A repeat of an earlier fix takes no time. */
+function getTimestampStepsMs(fixes) {
+  const seenKeys = new Set()
+  const stepsMs = []
+  let previousTimeMs = fixes[0].timeMs
+  for (const { timeMs, lat, lon } of fixes) {
+    const key = `${timeMs} ${lat} ${lon}`
+    const effectiveTimeMs = seenKeys.has(key) ? previousTimeMs : timeMs
+    stepsMs.push(effectiveTimeMs - previousTimeMs)
+    previousTimeMs = effectiveTimeMs
+    seenKeys.add(key)
+  }
+  return stepsMs.slice(1)
+}
+
 /** The time between the arrivals of consecutive fixes. */
 function estimateArrivalIntervalsMs(fixes) {
-  const intervalsMs = fixes.slice(1).map((fix, index) => fix.timeMs - fixes[index].timeMs)
+  const intervalsMs = getTimestampStepsMs(fixes)
   const plausibleIntervalsMs = intervalsMs.filter(value => value > 0 && value < MAX_GAP_MS)
   const typicalMs = getMedian(plausibleIntervalsMs) ?? DEFAULT_INTERVAL_MS
 

@@ -7,7 +7,9 @@ const MIN_STRAIGHTNESS = 0.8
 const INITIAL_SCATTER_M = 2
 const MAX_SCATTER_M = 20
 const SCATTER_SMOOTHING = 0.1
-const SPEED_WINDOW_S = 3.5
+const SPEED_WINDOW_S = 4.5
+
+export const SPEED_WINDOW_SEGMENT_COUNT = 3
 
 const startRun = origin => ({ origin, pathM: 0, longestSegmentM: 0, isSustained: false })
 
@@ -82,7 +84,7 @@ export function advanceMovement(movement, position) {
   const earlierPositions = [
     ...movement.earlierPositions.filter(from => getIntervalS(from, position) <= SPEED_WINDOW_S),
     previous
-  ]
+  ].slice(-SPEED_WINDOW_SEGMENT_COUNT)
   return {
     position,
     earlierPositions,

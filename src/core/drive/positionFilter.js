@@ -5,6 +5,7 @@ import { MAX_CONTINUOUS_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
 
 const CONFIRMATION = { fixCount: 3, durationS: 10 }
 const PENDING_LIMIT = { fixCount: 10, durationS: 30 }
+const MAX_SKIP_INTERVAL_S = 2 * MAX_CONTINUOUS_INTERVAL_S
 
 const isContinuous = (node, fix) => getIntervalS(node.fix, fix) <= MAX_CONTINUOUS_INTERVAL_S
 
@@ -14,18 +15,23 @@ function hasReached(fixes, { fixCount, durationS }) {
 
 /** Whether `fix` repeats the position of `node` although the car cannot have stopped there. */
 function isFrozen(node, fix) {
-  const carriedSpeedMps = isContinuous(node, fix) ? node.segmentSpeedMps : 0
-  return isSamePosition(node.fix, fix) && (fix.speedMps ?? carriedSpeedMps) >= MIN_DRIVING_SPEED_MPS
+  if (!isSamePosition(node.fix, fix)) return false
+  if (fix.speedMps !== null) return fix.speedMps >= MIN_DRIVING_SPEED_MPS
+  if (!node.previousFix || !isContinuous(node, fix)) return false
+  return getSegmentSpeedMps(node.previousFix, node.fix) >= MIN_DRIVING_SPEED_MPS
 }
 
 /** A node is the end of `chain`: pending fixes that a car could have driven through in order. */
-function createNode(parent, fix) {
-  if (!parent) return { fix, chain: [fix], pathM: 0, segmentSpeedMps: null, isAnchored: false }
+function createRootNode(fix) {
+  return { fix, previousFix: null, chain: [fix], pathM: 0, isAnchored: false }
+}
+
+function extendNode(parent, fix) {
   return {
     fix,
+    previousFix: parent.fix,
     chain: [...parent.chain, fix],
     pathM: parent.pathM + getDistanceM(parent.fix, fix),
-    segmentSpeedMps: getSegmentSpeedMps(parent.fix, fix),
     isAnchored: parent.isAnchored
   }
 }
@@ -80,13 +86,17 @@ export function createPositionFilter() {
     )
   }
 
-  /** Returns the samples that `fix` settles. */
+  function findBestParent(fix) {
+    const parents = [anchor, ...nodes].filter(node => node && isReachable(node, fix))
+    const children = parents.map(parent => extendNode(parent, fix))
+    return parents[children.indexOf(findBestNode(children))]
+  }
+
+  /** Returns the samples that `fix` settles. `previous` is the latest node, or null. */
   function addPosition(fix, previous) {
     const hasRecentPrevious = previous !== null && isContinuous(previous, fix)
     const continuesPrevious = hasRecentPrevious && isReachable(previous, fix)
-    let parent = continuesPrevious
-      ? previous
-      : findBestNode([anchor, ...nodes].filter(node => node && isReachable(node, fix)))
+    let parent = continuesPrevious ? previous : findBestParent(fix)
 
     const samples = []
     if (parent && isConfirmed(parent, fix)) {
@@ -94,10 +104,12 @@ export function createPositionFilter() {
       parent = anchor
     }
 
-    const continuesParent = Boolean(parent) && isContinuous(parent, fix)
-    const node = { ...createNode(parent, fix), isIsolated: hasRecentPrevious && !continuesParent }
+    const node = parent ? extendNode(parent, fix) : createRootNode(fix)
+    // An old parent can reach almost any fix, so one that contradicts its neighbour needs support.
+    const hasOldParent = !parent || getIntervalS(parent.fix, fix) > MAX_SKIP_INTERVAL_S
+    const isIsolated = hasRecentPrevious && hasOldParent
     pendingFixes.push(fix)
-    nodes.push(node)
+    nodes.push({ ...node, isIsolated })
     if (parent === anchor && continuesPrevious) samples.push(...settlePendingFixes(node))
     return samples
   }

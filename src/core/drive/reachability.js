@@ -1,5 +1,5 @@
 import { getDistanceM } from '../../tools/geo'
-import { getAccuracyM, getIntervalS } from './fix'
+import { getAccuracyM, getIntervalS, getSegmentSpeedMps } from './fix'
 import { MAX_CAR_SPEED_MPS, MAX_CONTINUOUS_INTERVAL_S } from './thresholds'
 
 // Accuracy is a 68% radius, so honest fixes often lie somewhat outside it.
@@ -8,11 +8,15 @@ const TIMESTAMP_MARGIN_S = 0.5
 // Averaged over many seconds. Harder acceleration is brief and fits in the margins.
 const SUSTAINED_ACCELERATION_MPS2 = 5
 const MAX_UNSUPPORTED_INTERVAL_S = 30
+// The mean speed of braking, turning round and returning.
+const MAX_U_TURN_SPEED_MPS = 12
+const MIN_JUMP_DETOUR_M = 100
 
-function getMaxTravelM({ fix: origin, segmentSpeedMps }, fix) {
+function getMaxTravelM({ fix: origin, previousFix }, fix) {
   const intervalS = getIntervalS(origin, fix)
-  const speedMps = Math.max(origin.speedMps ?? 0, fix.speedMps ?? 0, segmentSpeedMps ?? 0)
-  const isOriginSupported = segmentSpeedMps !== null
+  const isOriginSupported = previousFix !== null
+  const arrivalSpeedMps = isOriginSupported ? getSegmentSpeedMps(previousFix, origin) : 0
+  const speedMps = Math.max(origin.speedMps ?? 0, fix.speedMps ?? 0, arrivalSpeedMps)
 
   // Android reports an unknown speed as 0, so the car may be travelling at any speed.
   if (!isOriginSupported && speedMps === 0 && intervalS <= MAX_UNSUPPORTED_INTERVAL_S) {
@@ -31,11 +35,19 @@ function getMaxTravelM({ fix: origin, segmentSpeedMps }, fix) {
   )
 }
 
-/**
- * Whether a car at `node.fix` could be at `fix` by its time. `node.segmentSpeedMps` is the speed of
- * the segment that led to the node, or null if none did.
- */
+/** Over long intervals a jump is within reach both ways, but the return is too fast for a U-turn. */
+function isOutAndBack(start, apex, end) {
+  const outM = getDistanceM(start, apex)
+  const backM = getDistanceM(apex, end)
+  const directM = getDistanceM(start, end)
+  const isReversal = directM < Math.hypot(outM, backM)
+  const maxDetourM = Math.max(MIN_JUMP_DETOUR_M, MAX_U_TURN_SPEED_MPS * getIntervalS(start, end))
+  return isReversal && outM + backM - directM > maxDetourM
+}
+
+/** Whether a car that drove from `node.previousFix` (or null) to `node.fix` could go on to `fix`. */
 export function isReachable(node, fix) {
+  if (node.previousFix && isOutAndBack(node.previousFix, node.fix, fix)) return false
   const errorM = getAccuracyM(node.fix) + getAccuracyM(fix) + POSITION_MARGIN_M
   return getDistanceM(node.fix, fix) <= getMaxTravelM(node, fix) + errorM
 }

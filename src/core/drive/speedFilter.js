@@ -1,25 +1,31 @@
 import { getDistanceM } from '../../tools/geo'
 import { getIntervalS } from './fix'
-import { getDriftRadiusM } from './movement'
+import { getDriftRadiusM, SPEED_WINDOW_SEGMENT_COUNT } from './movement'
 import { MAX_CONTINUOUS_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
 
 // Harder acceleration is accepted when the positions show it too.
 const ORDINARY_ACCELERATION_MPS2 = 4
 const MAX_BRAKING_MPS2 = 12
 const SPEED_NOISE_MPS = 1
-const CONTRADICTION_MARGIN_MPS = 10
+const CONTRADICTION_RATIO = 1.25
+const CONTRADICTION_MARGIN_MPS = 6
 // Under constant acceleration the share is one half. Receivers' positions lag, hence the margin.
 const MIN_CORROBORATING_SHARE = 0.35
 const CREEP_RADIUS_FACTOR = 4
 const MAX_SUPPORT_AGE_MS = 12000
-const DERIVATION_DELAY_S = 1.5
 
 /**
  * - `accepted` is the latest accepted speed: `{ speedMps, elapsedMs, isDerived }`.
+ * - `wasReported` is whether the previous fix reported a credible speed.
  * - `firstZero` is the first position of the current series of fixes that report 0.
  * - `isZeroUnknown` is set once the receiver has kept reporting 0 while it moved away.
  */
-export const INITIAL_SPEED_FILTER = { accepted: null, firstZero: null, isZeroUnknown: false }
+export const INITIAL_SPEED_FILTER = {
+  accepted: null,
+  wasReported: false,
+  firstZero: null,
+  isZeroUnknown: false
+}
 
 /** Whether the mean speed of `segment` reflects a change from `baseMps` to `speedMps`. */
 export function isCorroborated(speedMps, baseMps, segment) {
@@ -35,7 +41,11 @@ function isOrdinaryChange(changeMps, intervalS) {
 function isReportedSpeedCredible(accepted, sample, segment) {
   const { speedMps } = sample
   const isSegmentShort = segment !== null && segment.intervalS <= MAX_CONTINUOUS_INTERVAL_S
-  if (isSegmentShort && speedMps > 2 * segment.speedMps + CONTRADICTION_MARGIN_MPS) return false
+  if (
+    isSegmentShort &&
+    speedMps > CONTRADICTION_RATIO * segment.speedMps + CONTRADICTION_MARGIN_MPS
+  )
+    return false
   if (!accepted || speedMps === accepted.speedMps) return true
   if (isCorroborated(speedMps, accepted.speedMps, segment)) return true
 
@@ -58,11 +68,10 @@ function getDerivedSpeedMps(accepted, movement) {
     return speedMps < MIN_DRIVING_SPEED_MPS || run.pathM === 0 ? 0 : null
   }
   const intervalS = getIntervalS(accepted, position)
-  if (!accepted.isDerived && intervalS < DERIVATION_DELAY_S) return null
   if (!run.isSustained) return 0
   // The median of three segments already excludes a spike.
   const isCredible =
-    earlierPositions.length >= 3 ||
+    earlierPositions.length === SPEED_WINDOW_SEGMENT_COUNT ||
     accepted.speedMps === 0 ||
     isOrdinaryChange(speedMps - accepted.speedMps, intervalS)
   return isCredible ? speedMps : null
@@ -90,6 +99,7 @@ export function advanceSpeedFilter(filter, sample, { segment, movement }) {
   const zeroReports = trackZeroReports(filter, sample, movement)
   const acceptSpeed = (speedMps, isDerived) => ({
     ...zeroReports,
+    wasReported: !isDerived,
     accepted: { speedMps, elapsedMs: sample.elapsedMs, isDerived }
   })
 
@@ -97,10 +107,11 @@ export function advanceSpeedFilter(filter, sample, { segment, movement }) {
   if (isReported && isReportedSpeedCredible(filter.accepted, sample, segment)) {
     return acceptSpeed(sample.speedMps, false)
   }
-  const derivedSpeedMps =
-    movement?.position === sample ? getDerivedSpeedMps(filter.accepted, movement) : null
+  // One missing speed is bridged by the previous one, which is more precise than a derived speed.
+  const canDerive = !filter.wasReported && movement?.position === sample
+  const derivedSpeedMps = canDerive ? getDerivedSpeedMps(filter.accepted, movement) : null
   if (derivedSpeedMps !== null) return acceptSpeed(derivedSpeedMps, true)
-  return { ...zeroReports, accepted: filter.accepted }
+  return { ...zeroReports, wasReported: false, accepted: filter.accepted }
 }
 
 /**

@@ -67,7 +67,7 @@ function applySpeed(progress, sample, movement) {
   return {
     ...progress,
     speedFilter,
-    topSpeed: advanceTopSpeed(progress.topSpeed, { speedMps, elapsedMs, segment }),
+    topSpeed: advanceTopSpeed(progress.topSpeed, { speedMps, segment }),
     lastMovementMs: isDrivingWithoutPosition ? elapsedMs : progress.lastMovementMs,
     reading: isWithheld ? null : createReading(sample, speedMps, movement)
   }

@@ -1,12 +1,18 @@
 import { i18n } from '../../i18n'
 import { createSerialQueue } from '../../tools/serialQueue'
+import { createTimer } from './timer'
+
+// Android reports nothing when location is switched off or on from Quick Settings.
+const ACCESS_POLL_INTERVAL_MS = 5000
 
 /**
- * Keeps one location watch running whenever access allows it, together with the background task
- * that lets fixes arrive while another app is in front.
+ * Starts one location watch as soon as access allows it, together with the background task that
+ * lets fixes arrive while another app is in front. The watch outlives a loss of access, because
+ * neither could be started again from the background.
  */
 export function createLocationFeed({ device, services }, { onFix, onAccessChange, onStopRequest }) {
   const enqueue = createSerialQueue()
+  const pollTimer = createTimer(device.clock, () => updateAccess(device.location.checkAccess))
   let stopWatch = null
   let hasBackgroundTask = false
   let isClosed = false
@@ -28,22 +34,27 @@ export function createLocationFeed({ device, services }, { onFix, onAccessChange
       })
   }
 
-  function applyAccess(access) {
-    if (isClosed) return
-    onAccessChange(access)
-    if (access === 'granted') {
-      stopWatch ??= device.location.watch({ onFix, onAccessChange: applyAccess })
-      startBackgroundTask()
-    } else {
-      stopWatch?.()
-      stopWatch = null
-    }
+  function handleFix(fix) {
+    applyAccess('granted')
+    onFix(fix)
   }
 
-  const updateAccess = readAccess =>
-    enqueue(async () => {
-      if (!isClosed) applyAccess(await readAccess())
+  function applyAccess(access) {
+    if (isClosed) return
+    pollTimer.restart(ACCESS_POLL_INTERVAL_MS)
+    onAccessChange(access)
+  }
+
+  function updateAccess(readAccess) {
+    return enqueue(async () => {
+      const access = isClosed ? null : await readAccess()
+      if (access === 'granted' && !isClosed) {
+        stopWatch ??= device.location.watch({ onFix: handleFix, onAccessChange: applyAccess })
+        startBackgroundTask()
+      }
+      applyAccess(access)
     })
+  }
 
   const unsubscribeFromAppState = device.appState.subscribe(isForeground => {
     if (isForeground) updateAccess(device.location.checkAccess)
@@ -54,6 +65,7 @@ export function createLocationFeed({ device, services }, { onFix, onAccessChange
 
     close() {
       isClosed = true
+      pollTimer.stop()
       stopWatch?.()
       unsubscribeFromAppState()
     },

@@ -1,0 +1,101 @@
+import Geolocation from '@react-native-community/geolocation'
+import { isLocationEnabled } from 'react-native-device-info'
+
+import { POSITION_ERROR_CODES, watchPosition } from './watchPosition'
+
+const PROBE_TIMEOUT_MS = 100
+// The library does not expose Precise Location. Without it, accuracy is kilometres.
+const MIN_APPROXIMATE_ACCURACY_M = 1000
+
+/** A restriction, such as Screen Time, shares its code with the transient "no fix yet". */
+function isDenial({ code, message }) {
+  if (code === POSITION_ERROR_CODES.permissionDenied) return true
+  return code === POSITION_ERROR_CODES.unavailable && message.includes('not authorized')
+}
+
+/** Resolves only when iOS reports the status: once when the library starts, then on each change. */
+function requestAuthorization() {
+  return new Promise(resolve => {
+    Geolocation.requestAuthorization(
+      () => resolve('granted'),
+      () => resolve('denied')
+    )
+  })
+}
+
+/** A position request fails at once without authorization. It would end a running watch. */
+function probeAuthorization() {
+  return new Promise(resolve => {
+    Geolocation.getCurrentPosition(
+      () => resolve('granted'),
+      error => resolve(isDenial(error) ? 'denied' : 'granted'),
+      { timeout: PROBE_TIMEOUT_MS }
+    )
+  })
+}
+
+/** iOS marks unknown values as negative. A negative accuracy, an invalid fix, is passed on. */
+function convertPosition({ timestamp, coords }) {
+  return {
+    timeMs: timestamp,
+    lat: coords.latitude,
+    lon: coords.longitude,
+    altitudeM: coords.altitudeAccuracy > 0 ? coords.altitude : null,
+    speedMps: coords.speed >= 0 ? coords.speed : null,
+    courseDeg: coords.heading >= 0 ? coords.heading : null,
+    accuracyM: coords.accuracy
+  }
+}
+
+/** iOS reports Location Services being off as a denial. */
+async function distinguishOff(access) {
+  return access === 'denied' && !(await isLocationEnabled()) ? 'off' : access
+}
+
+export function createIosLocation() {
+  let hasLibraryStarted = false
+  /** The access that the running watch has observed, or null without a watch. */
+  let watchAccess = null
+
+  async function checkAccess() {
+    hasLibraryStarted = true
+    return distinguishOff(watchAccess ?? (await probeAuthorization()))
+  }
+
+  return {
+    checkAccess,
+
+    async requestAccess() {
+      // It is requested every time, because "Allow Once" expires. The watch observes a late answer.
+      const authorization = requestAuthorization()
+      if (hasLibraryStarted) return checkAccess()
+      hasLibraryStarted = true
+      return distinguishOff(await authorization)
+    },
+
+    watch({ onFix, onAccessChange }) {
+      let hasPreciseFix = false
+      watchAccess = 'granted'
+
+      function handlePosition(position) {
+        // A cell-tower fix is as coarse, so only a watch that has had no better one is approximate.
+        hasPreciseFix ||= position.coords.accuracy < MIN_APPROXIMATE_ACCURACY_M
+        watchAccess = hasPreciseFix ? 'granted' : 'approximate'
+        if (hasPreciseFix) onFix(convertPosition(position))
+      }
+
+      async function handleError(error) {
+        if (!isDenial(error)) return
+        hasPreciseFix = false
+        watchAccess = 'denied'
+        onAccessChange(await distinguishOff('denied'))
+      }
+
+      const stopWatch = watchPosition(handlePosition, handleError)
+      return () => {
+        watchAccess = null
+        stopWatch()
+      }
+    }
+  }
+}
