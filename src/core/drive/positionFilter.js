@@ -1,7 +1,11 @@
 import { getDistanceM } from '../../tools/geo'
 import { getIntervalS, getSegmentSpeedMps, isAccurate, isSamePosition } from './fix'
 import { isReachable } from './reachability'
-import { MAX_CONTINUOUS_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
+import {
+  MAX_CONTINUOUS_INTERVAL_S,
+  MAX_REGULAR_INTERVAL_S,
+  MIN_DRIVING_SPEED_MPS
+} from './thresholds'
 
 const CONFIRMATION = { fixCount: 3, durationS: 10 }
 const PENDING_LIMIT = { fixCount: 10, durationS: 30 }
@@ -86,17 +90,23 @@ export function createPositionFilter() {
     )
   }
 
-  function findBestParent(fix) {
+  function findBestParent(fix, previous) {
     const parents = [anchor, ...nodes].filter(node => node && isReachable(node, fix))
     const children = parents.map(parent => extendNode(parent, fix))
-    return parents[children.indexOf(findBestNode(children))]
+    const bestParent = parents[children.indexOf(findBestNode(children))]
+    if (!parents.includes(previous)) return bestParent
+
+    // Reach grows with time, so the later fixes of a jump would seem to continue the older track.
+    const isNearer = getDistanceM(previous.fix, fix) < getDistanceM(bestParent.fix, fix)
+    const isAfterGap = getIntervalS(previous.fix, fix) > MAX_REGULAR_INTERVAL_S
+    return isNearer && !isAfterGap ? previous : bestParent
   }
 
   /** Returns the samples that `fix` settles. `previous` is the latest node, or null. */
   function addPosition(fix, previous) {
     const hasRecentPrevious = previous !== null && isContinuous(previous, fix)
     const continuesPrevious = hasRecentPrevious && isReachable(previous, fix)
-    let parent = continuesPrevious ? previous : findBestParent(fix)
+    let parent = continuesPrevious ? previous : findBestParent(fix, previous)
 
     const samples = []
     if (parent && isConfirmed(parent, fix)) {

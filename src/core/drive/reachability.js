@@ -7,6 +7,8 @@ const POSITION_MARGIN_M = 10
 const TIMESTAMP_MARGIN_S = 0.5
 // Averaged over many seconds. Harder acceleration is brief and fits in the margins.
 const SUSTAINED_ACCELERATION_MPS2 = 5
+// The equivalent for a car that must also brake again, to end at a known speed.
+const NET_ACCELERATION_MPS2 = 1.5
 const MAX_UNSUPPORTED_INTERVAL_S = 30
 // The mean speed of braking, turning round and returning.
 const MAX_U_TURN_SPEED_MPS = 12
@@ -27,8 +29,8 @@ function getMaxTravelM({ fix: origin, previousFix }, fix) {
   const accelerationS = isOriginSupported
     ? intervalS
     : Math.min(intervalS, MAX_CONTINUOUS_INTERVAL_S)
-  // To end at a known speed, the car must brake for as long as it accelerated: half the distance.
-  const accelerationM = (SUSTAINED_ACCELERATION_MPS2 * accelerationS ** 2) / (fix.speedMps ? 4 : 2)
+  const accelerationMps2 = fix.speedMps ? NET_ACCELERATION_MPS2 : SUSTAINED_ACCELERATION_MPS2
+  const accelerationM = (accelerationMps2 * accelerationS ** 2) / 2
   return Math.min(
     speedMps * (intervalS + TIMESTAMP_MARGIN_S) + accelerationM,
     MAX_CAR_SPEED_MPS * (intervalS + TIMESTAMP_MARGIN_S)

@@ -2,10 +2,12 @@ import { clamp } from '../../tools/clamp'
 import { getDistanceM } from '../../tools/geo'
 import { convertSpeedToMps } from '../../tools/units'
 import { getAccuracyM, getIntervalS } from './fix'
-import { MAX_CONTINUOUS_INTERVAL_S, MIN_MOVING_SPEED_MPS } from './thresholds'
+import {
+  MAX_CONTINUOUS_INTERVAL_S,
+  MAX_REGULAR_INTERVAL_S,
+  MIN_MOVING_SPEED_MPS
+} from './thresholds'
 
-// Over a longer interval, the speeds at its ends say nothing about the time between them.
-const MAX_INTEGRATION_INTERVAL_S = 12
 const MAX_DETOUR_RATIO = 2
 const MAX_PARKED_DISPLACEMENT_M = 100
 const TOWN_SPEED_MPS = convertSpeedToMps(30, 'kmh')
@@ -18,8 +20,7 @@ export const EMPTY_SPEED_INTEGRAL = { distanceM: 0, movingS: 0, gapS: 0, speedCo
 /** Adds the trapezoid between two `{ speedMps, elapsedMs, isDerived }`. */
 export function extendSpeedIntegral(integral, from, to) {
   const intervalS = getIntervalS(from, to)
-  if (intervalS > MAX_INTEGRATION_INTERVAL_S)
-    return { ...integral, gapS: integral.gapS + intervalS }
+  if (intervalS > MAX_REGULAR_INTERVAL_S) return { ...integral, gapS: integral.gapS + intervalS }
 
   const extended = { ...integral, speedCount: integral.speedCount + 1 }
   // A derived speed is already the mean over the interval.

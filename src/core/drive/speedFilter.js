@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../tools/geo'
 import { getIntervalS } from './fix'
 import { getDriftRadiusM, SPEED_WINDOW_SEGMENT_COUNT } from './movement'
-import { MAX_CONTINUOUS_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
+import { MAX_REGULAR_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
 
 // Harder acceleration is accepted when the positions show it too.
 const ORDINARY_ACCELERATION_MPS2 = 4
@@ -12,7 +12,6 @@ const CONTRADICTION_MARGIN_MPS = 6
 // Under constant acceleration the share is one half. Receivers' positions lag, hence the margin.
 const MIN_CORROBORATING_SHARE = 0.35
 const CREEP_RADIUS_FACTOR = 4
-const MAX_SUPPORT_AGE_MS = 12000
 
 /**
  * - `accepted` is the latest accepted speed: `{ speedMps, elapsedMs, isDerived }`.
@@ -33,6 +32,13 @@ export function isCorroborated(speedMps, baseMps, segment) {
   return (segment.speedMps - baseMps) / (speedMps - baseMps) >= MIN_CORROBORATING_SHARE
 }
 
+/** Whether `segment` is too short for a car that ends it at `speedMps`. */
+function isContradicted(speedMps, segment) {
+  const accelerationGainMps = (ORDINARY_ACCELERATION_MPS2 * segment.intervalS) / 2
+  const marginMps = Math.max(CONTRADICTION_MARGIN_MPS, accelerationGainMps)
+  return speedMps > CONTRADICTION_RATIO * segment.speedMps + marginMps
+}
+
 function isOrdinaryChange(changeMps, intervalS) {
   const limitMps2 = changeMps > 0 ? ORDINARY_ACCELERATION_MPS2 : MAX_BRAKING_MPS2
   return Math.abs(changeMps) <= limitMps2 * intervalS + SPEED_NOISE_MPS
@@ -40,12 +46,7 @@ function isOrdinaryChange(changeMps, intervalS) {
 
 function isReportedSpeedCredible(accepted, sample, segment) {
   const { speedMps } = sample
-  const isSegmentShort = segment !== null && segment.intervalS <= MAX_CONTINUOUS_INTERVAL_S
-  if (
-    isSegmentShort &&
-    speedMps > CONTRADICTION_RATIO * segment.speedMps + CONTRADICTION_MARGIN_MPS
-  )
-    return false
+  if (segment && isContradicted(speedMps, segment)) return false
   if (!accepted || speedMps === accepted.speedMps) return true
   if (isCorroborated(speedMps, accepted.speedMps, segment)) return true
 
@@ -115,11 +116,12 @@ export function advanceSpeedFilter(filter, sample, { segment, movement }) {
 }
 
 /**
- * Whether nothing recent supports `speedMps`, as at the start or after a gap. It could be a spike,
+ * Whether nothing recent supports `speed`, as at the start or after a gap. It could be a spike,
  * so the display waits for the next fix.
  */
-export function isUnsupported({ speedMps, elapsedMs, isDerived }, previous, segment) {
-  if (isDerived || (previous && elapsedMs - previous.elapsedMs <= MAX_SUPPORT_AGE_MS)) return false
+export function isUnsupported(speed, previous, segment) {
+  const hasRecentPrevious = previous && getIntervalS(previous, speed) <= MAX_REGULAR_INTERVAL_S
+  if (speed.isDerived || hasRecentPrevious) return false
   const supportedMps = Math.max(previous?.speedMps ?? 0, segment?.speedMps ?? 0)
-  return speedMps >= supportedMps + MIN_DRIVING_SPEED_MPS
+  return speed.speedMps >= supportedMps + MIN_DRIVING_SPEED_MPS
 }

@@ -10,3 +10,6 @@ export const MAX_CAR_SPEED_MPS = convertSpeedToMps(360, 'kmh')
 
 /** Within this interval, a car's momentum determines its next position to a few metres. */
 export const MAX_CONTINUOUS_INTERVAL_S = 3
+
+/** A longer interval is a gap: the speeds at its ends say nothing about the time between them. */
+export const MAX_REGULAR_INTERVAL_S = 12

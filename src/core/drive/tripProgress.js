@@ -69,7 +69,7 @@ function applySpeed(progress, sample, movement) {
     speedFilter,
     topSpeed: advanceTopSpeed(progress.topSpeed, { speedMps, segment }),
     lastMovementMs: isDrivingWithoutPosition ? elapsedMs : progress.lastMovementMs,
-    reading: isWithheld ? null : createReading(sample, speedMps, movement)
+    reading: { ...createReading(sample, speedMps, movement), isWithheld }
   }
 }
 

@@ -35,8 +35,8 @@ export function createTripTracker() {
 
   return {
     /**
-     * `arrival` is `{ arrivalMs, wallTimeMs }`. Returns what to display,
-     * `{ speedMps, courseDeg, altitudeM, ageMs }`, or null if the fix gave no accepted speed.
+     * `arrival` is `{ arrivalMs, wallTimeMs }`. Returns null if the fix gave no accepted speed, or
+     * else `{ speedMps, courseDeg, altitudeM, ageMs, isWithheld }`, to display unless `isWithheld`.
      */
     addFix(rawFix, arrival) {
       const validFix = validateFix(rawFix)

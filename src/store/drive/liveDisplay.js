@@ -18,13 +18,16 @@ export function createLiveDisplay({ device, dispatch, getState, subscribe }, tra
   let settings = selectSettings(getState())
   let reading = NO_READING
   let measuredAtMs = null
+  let withheldSpeedMps = null
 
   function refreshValues({ isNewFix = false } = {}) {
     const nowMs = clock.getMonotonicTimeMs()
     const { signal, dueMs: signalDueMs } = getSignalState(measuredAtMs, nowMs)
     const { speedMps, courseDeg, altitudeM } = signal === 'lost' ? NO_READING : reading
     const isLive = signal === 'live'
-    const alert = limitAlert.update({ speedMps, isLive, isNewFix, settings, nowMs })
+    // A withheld speed starts the alert's delay. It cannot raise the alert, as it is never live.
+    const alertSpeedMps = withheldSpeedMps ?? speedMps
+    const alert = limitAlert.update({ speedMps: alertSpeedMps, isLive, isNewFix, settings, nowMs })
 
     const dueMs = Math.min(signalDueMs, alert.dueMs)
     if (dueMs === Infinity) timer.stop()
@@ -62,7 +65,8 @@ export function createLiveDisplay({ device, dispatch, getState, subscribe }, tra
   return {
     /** `newReading` is null for a fix that gave no accepted speed. */
     showReading(newReading) {
-      if (newReading) {
+      withheldSpeedMps = newReading?.isWithheld ? newReading.speedMps : null
+      if (newReading && !newReading.isWithheld) {
         reading = newReading
         measuredAtMs = clock.getMonotonicTimeMs() - newReading.ageMs
       }
