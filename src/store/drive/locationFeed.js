@@ -47,7 +47,8 @@ export function createLocationFeed({ device, services }, { onFix, onAccessChange
 
   function updateAccess(readAccess) {
     return enqueue(async () => {
-      const access = isClosed ? null : await readAccess()
+      // If the request fails, access stays unknown until the next poll.
+      const access = isClosed ? null : await readAccess().catch(() => null)
       if (access === 'granted' && !isClosed) {
         stopWatch ??= device.location.watch({ onFix: handleFix, onAccessChange: applyAccess })
         startBackgroundTask()
