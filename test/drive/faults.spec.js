@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
 import { BUILT_IN_LEGS } from '../../dev/drives/builtInDrive'
+import { getDestination } from '../../src/tools/geo'
 import { FAULTS, LASTING_JUMPS } from './support/faults'
 import { runFaultTrials } from './support/faultTrials'
 import { RECEIVERS, recordDrive, SPEED_REPORTS } from './support/syntheticDrives'
@@ -40,13 +41,30 @@ it.each(Object.entries(LASTING_JUMPS))(
 )
 
 it('keeps the distance with every fault in one drive', () => {
-  const injectAllFaults = (fixes, index, random) =>
-    Object.values(FAULTS).reduce(
-      (faultyFixes, injectFault) =>
-        injectFault(faultyFixes, Math.floor(random() * fixes.length), random),
-      fixes
-    )
-  expect(runFaultTrials(FIXES, injectAllFaults, 10).distanceError).toBeLessThan(0.01)
+  const faults = Object.values(FAULTS)
+  const spacing = Math.floor(FIXES.length / faults.length)
+  const injectAllFaults = (fixes, firstIndex, random) =>
+    faults.reduce((faultyFixes, injectFault, faultIndex) => {
+      const index = (firstIndex + (faults.length - faultIndex) * spacing) % fixes.length
+      return injectFault(faultyFixes, index, random)
+    }, fixes)
+  expect(runFaultTrials(FIXES, injectAllFaults, 10).distanceError).toBeLessThan(0.005)
+})
+
+it('rejects a jump that comes with a matching speed', () => {
+  const injectFault = (fixes, index) =>
+    fixes.with(index, { ...fixes[index], ...getDestination(fixes[index], 0, 90), speedMps: 90 })
+  const { distanceM, maxSpeedMps } = trackFixes(FIXES)
+  expect(trackFixes(injectFault(FIXES, 150))).toMatchObject({
+    distanceM: expect.closeTo(distanceM, 0),
+    maxSpeedMps
+  })
+})
+
+it('adds no distance for a reflection that moves one fix by 25 m', () => {
+  const fixes = recordDrive([{ durationS: 60, speedKmh: 20 }], { start: { courseDeg: 0 } })
+  const reflectedFix = { ...fixes[30], ...getDestination(fixes[30], 90, 25) }
+  expect(trackFixes(fixes.with(30, reflectedFix)).distanceM).toBeCloseTo(fixes.at(-1).odometerM, 0)
 })
 
 it.each(Object.entries(SPEED_REPORTS))('rejects a jump when speed is %s', (name, reportSpeed) => {

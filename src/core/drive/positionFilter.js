@@ -1,6 +1,6 @@
 import { getDistanceM } from '../../tools/geo'
 import { getIntervalS, getSegmentSpeedMps, isAccurate, isSamePosition } from './fix'
-import { isReachable } from './reachability'
+import { isImpossibleBraking, isReachable } from './reachability'
 import {
   MAX_CONTINUOUS_INTERVAL_S,
   MAX_REGULAR_INTERVAL_S,
@@ -9,6 +9,7 @@ import {
 
 const CONFIRMATION = { fixCount: 3, durationS: 10 }
 const PENDING_LIMIT = { fixCount: 10, durationS: 30 }
+const MAX_SPEED_STEP_MPS = 10
 const MAX_SKIP_INTERVAL_S = 2 * MAX_CONTINUOUS_INTERVAL_S
 
 const isContinuous = (node, fix) => getIntervalS(node.fix, fix) <= MAX_CONTINUOUS_INTERVAL_S
@@ -38,6 +39,21 @@ function extendNode(parent, fix) {
     pathM: parent.pathM + getDistanceM(parent.fix, fix),
     isAnchored: parent.isAnchored
   }
+}
+
+/** A jump that comes with a matching speed spike is within reach until the next fix exposes it. */
+function hasSpeedStep(node, fix) {
+  return fix.speedMps - node.fix.speedMps > MAX_SPEED_STEP_MPS
+}
+
+function canExtend(node, fix) {
+  const isFirstSegment = !node.isAnchored && node.chain.length === 2
+  return isReachable(node, fix) && !(isFirstSegment && isImpossibleBraking(node, fix))
+}
+
+/** No chain may branch from `node` once `successor` and a further fix have directly continued it. */
+function isSuperseded(node, successor) {
+  return node.fix === successor.previousFix && isContinuous(node, successor.fix)
 }
 
 /** Prefers a chain from the anchor, then the one with most fixes, then the shortest path. */
@@ -91,7 +107,10 @@ export function createPositionFilter() {
   }
 
   function findBestParent(fix, previous) {
-    const parents = [anchor, ...nodes].filter(node => node && isReachable(node, fix))
+    // With neither a predecessor nor a speed, an older node could reach almost any fix.
+    const parents = [anchor, ...nodes]
+      .filter(node => node && (node === previous || node.previousFix || node.fix.speedMps > 0))
+      .filter(node => canExtend(node, fix))
     const children = parents.map(parent => extendNode(parent, fix))
     const bestParent = parents[children.indexOf(findBestNode(children))]
     if (!parents.includes(previous)) return bestParent
@@ -105,7 +124,7 @@ export function createPositionFilter() {
   /** Returns the samples that `fix` settles. `previous` is the latest node, or null. */
   function addPosition(fix, previous) {
     const hasRecentPrevious = previous !== null && isContinuous(previous, fix)
-    const continuesPrevious = hasRecentPrevious && isReachable(previous, fix)
+    const continuesPrevious = hasRecentPrevious && canExtend(previous, fix)
     let parent = continuesPrevious ? previous : findBestParent(fix, previous)
 
     const samples = []
@@ -118,9 +137,11 @@ export function createPositionFilter() {
     // An old parent can reach almost any fix, so one that contradicts its neighbour needs support.
     const hasOldParent = !parent || getIntervalS(parent.fix, fix) > MAX_SKIP_INTERVAL_S
     const isIsolated = hasRecentPrevious && hasOldParent
+    if (continuesPrevious) nodes = nodes.filter(other => !isSuperseded(other, previous))
     pendingFixes.push(fix)
     nodes.push({ ...node, isIsolated })
-    if (parent === anchor && continuesPrevious) samples.push(...settlePendingFixes(node))
+    const isTrusted = parent === anchor && continuesPrevious && !hasSpeedStep(anchor, fix)
+    if (isTrusted) samples.push(...settlePendingFixes(node))
     return samples
   }
 

@@ -1,6 +1,6 @@
 import { getDistanceM } from '../../tools/geo'
 import { getAccuracyM, getIntervalS, getSegmentSpeedMps } from './fix'
-import { MAX_CAR_SPEED_MPS, MAX_CONTINUOUS_INTERVAL_S } from './thresholds'
+import { MAX_BRAKING_MPS2, MAX_CAR_SPEED_MPS, MAX_CONTINUOUS_INTERVAL_S } from './thresholds'
 
 // Accuracy is a 68% radius, so honest fixes often lie somewhat outside it.
 const POSITION_MARGIN_M = 10
@@ -13,6 +13,8 @@ const MAX_UNSUPPORTED_INTERVAL_S = 30
 // The mean speed of braking, turning round and returning.
 const MAX_U_TURN_SPEED_MPS = 12
 const MIN_JUMP_DETOUR_M = 100
+
+const getErrorM = (from, to) => getAccuracyM(from) + getAccuracyM(to) + POSITION_MARGIN_M
 
 function getMaxTravelM({ fix: origin, previousFix }, fix) {
   const intervalS = getIntervalS(origin, fix)
@@ -50,6 +52,14 @@ function isOutAndBack(start, apex, end) {
 /** Whether a car that drove from `node.previousFix` (or null) to `node.fix` could go on to `fix`. */
 export function isReachable(node, fix) {
   if (node.previousFix && isOutAndBack(node.previousFix, node.fix, fix)) return false
-  const errorM = getAccuracyM(node.fix) + getAccuracyM(fix) + POSITION_MARGIN_M
-  return getDistanceM(node.fix, fix) <= getMaxTravelM(node, fix) + errorM
+  return getDistanceM(node.fix, fix) <= getMaxTravelM(node, fix) + getErrorM(node.fix, fix)
+}
+
+/** Whether `fix` is too close for the speed of the segment before `node`, which was then a jump. */
+export function isImpossibleBraking(node, fix) {
+  const arrivalIntervalS = getIntervalS(node.previousFix, node.fix) + TIMESTAMP_MARGIN_S
+  const speedMps = getDistanceM(node.previousFix, node.fix) / arrivalIntervalS
+  const brakingS = Math.min(getIntervalS(node.fix, fix), speedMps / MAX_BRAKING_MPS2)
+  const minTravelM = speedMps * brakingS - (MAX_BRAKING_MPS2 * brakingS ** 2) / 2
+  return getDistanceM(node.fix, fix) < minTravelM - POSITION_MARGIN_M
 }

@@ -9,6 +9,8 @@ import {
 } from './thresholds'
 
 const MAX_DETOUR_RATIO = 2
+const MULTIPATH_RATIO = 1.25
+const MULTIPATH_MARGIN_M = 10
 const MAX_PARKED_DISPLACEMENT_M = 100
 const TOWN_SPEED_MPS = convertSpeedToMps(30, 'kmh')
 
@@ -61,7 +63,12 @@ export function measureSegmentTravel(from, to, integral) {
   }
 
   const chordM = getDistanceM(from, to)
-  if (!isLong || integral.speedCount === 1) return { ...travel, distanceM: chordM }
+  if (!isLong) {
+    // A reflected signal moves the position by too little for the position filter to reject it.
+    const isMultipath = chordM > MULTIPATH_RATIO * integral.distanceM + MULTIPATH_MARGIN_M
+    return { ...travel, distanceM: isMultipath ? integral.distanceM : chordM }
+  }
+  if (integral.speedCount === 1) return { ...travel, distanceM: chordM }
   // The positions in between were rejected, so the chord cuts the corners that the speeds include.
   const range = { min: chordM, max: MAX_DETOUR_RATIO * chordM }
   return { ...travel, distanceM: clamp(integral.distanceM, range) }

@@ -1,11 +1,10 @@
 import { getDistanceM } from '../../tools/geo'
 import { getIntervalS } from './fix'
 import { getDriftRadiusM, SPEED_WINDOW_SEGMENT_COUNT } from './movement'
-import { MAX_REGULAR_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
+import { MAX_BRAKING_MPS2, MAX_REGULAR_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
 
 // Harder acceleration is accepted when the positions show it too.
 const ORDINARY_ACCELERATION_MPS2 = 4
-const MAX_BRAKING_MPS2 = 12
 const SPEED_NOISE_MPS = 1
 const CONTRADICTION_RATIO = 1.25
 const CONTRADICTION_MARGIN_MPS = 6

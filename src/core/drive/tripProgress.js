@@ -79,8 +79,9 @@ function integrateSpeed(progress, sample, movement) {
   const isReported = accepted?.elapsedMs === sample.elapsedMs && !accepted.isDerived
   if (!isReported && movement?.position !== sample) return progress
 
-  // The derived speed is used even before it is sustained: the odometer confirms travel itself.
-  const speedMps = isReported ? sample.speedMps : movement.speedMps
+  // The segment's speed counts even before it is sustained: the odometer confirms travel itself.
+  const segment = getSegment(progress.movement, sample)
+  const speedMps = isReported ? sample.speedMps : (segment?.speedMps ?? movement.speedMps)
   const speed = { speedMps, elapsedMs: sample.elapsedMs, isDerived: !isReported }
   return {
     ...progress,

@@ -32,6 +32,7 @@ export function createTripTracker() {
   let provisionalPoints = []
   let settledProgress = INITIAL_PROGRESS
   let progress = INITIAL_PROGRESS
+  let hasFix = false
 
   return {
     /**
@@ -42,6 +43,7 @@ export function createTripTracker() {
       const validFix = validateFix(rawFix)
       const fix = validFix && timeline.addFix(validFix, arrival)
       if (!fix) return null
+      hasFix = true
 
       const samples = positionFilter.addFix(fix)
       const settled = applySamples(settledProgress, samples.settled)
@@ -63,7 +65,7 @@ export function createTripTracker() {
     /** Returns the points settled since the last call, and the provisional ones that follow them. */
     takePoints: () => ({ settled: settledPoints.splice(0), provisional: provisionalPoints }),
 
-    hasFix: () => progress !== INITIAL_PROGRESS,
+    hasFix: () => hasFix,
     getTotals: () => getTotals(progress),
     getRoute: route.getPositions,
     getLastMovementMs: () => progress.lastMovementMs

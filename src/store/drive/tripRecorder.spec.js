@@ -173,6 +173,7 @@ it('leaves no timer, watch or subscription after 100 trips', async () => {
     )
   ]
   compass.controls.setHeadingDeg(90)
+  await app.advanceClock(MINUTE_MS)
   const initialCounts = countResources()
   for (let tripIndex = 0; tripIndex < 100; tripIndex++) {
     app.dispatch(startTrip())
