@@ -1,16 +1,13 @@
 import { format } from 'date-fns/format'
 
-// Constructing an Intl.NumberFormat is slow on Hermes, so there is one for each precision.
-const numberFormats = new Map()
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g
 
+// Intl.NumberFormat is slow to initialise and, on Android, calls into Java for every number. This
+// runs during the launch and on every GPS fix.
 export function formatNumber(value, fractionDigits = 0) {
-  if (!numberFormats.has(fractionDigits)) {
-    const options = { minimumFractionDigits: fractionDigits, maximumFractionDigits: fractionDigits }
-    numberFormats.set(fractionDigits, new Intl.NumberFormat('en', options))
-  }
-  // A small negative value would otherwise read "-0".
-  const roundsToZero = Number(value.toFixed(fractionDigits)) === 0
-  return numberFormats.get(fractionDigits).format(roundsToZero ? 0 : value)
+  const digits = Math.abs(value).toFixed(fractionDigits)
+  const sign = value < 0 && Number(digits) > 0 ? '-' : ''
+  return sign + digits.replace(/^\d+/, integerPart => integerPart.replace(THOUSANDS_BOUNDARY, ','))
 }
 
 export function formatDate(date) {
