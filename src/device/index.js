@@ -3,8 +3,10 @@ import { createBackgroundService } from './backgroundService'
 import { createBluetooth } from './bluetooth'
 import { createCamera } from './camera'
 import { createClock } from './clock'
+import { createCompass } from './compass'
 import { createFiles } from './files'
 import { createKeyValue } from './keyValue'
+import { createLocation } from './location'
 import { createMap } from './map'
 import { createMotion } from './motion'
 import { createNetwork } from './network'
@@ -37,6 +39,8 @@ export function createDevice() {
     backgroundService: createBackgroundService(),
     share: createShare(),
     network: createNetwork(),
+    location: createLocation(),
+    compass: createCompass(),
     motion: createMotion(),
     bluetooth: createBluetooth(),
     camera: createCamera(),

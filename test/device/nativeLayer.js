@@ -6,12 +6,16 @@ jest.mock(
   '@react-native-community/datetimepicker',
   () => require('./fakes/dateTimePicker').DateTimePickerFake
 )
+jest.mock('@react-native-community/geolocation', () => require('./fakes/geolocation'))
 jest.mock('@react-native-community/netinfo', () => require('./fakes/netInfo'))
 jest.mock('@rnmapbox/maps', () => require('./fakes/mapbox'))
 jest.mock('@sayem314/react-native-keep-awake', () => require('./fakes/keepAwake'))
 jest.mock('react-native-ble-plx', () => require('./fakes/blePlx'))
 jest.mock('react-native-config', () => require('./fakes/config'))
-jest.mock('react-native-device-info', () => require('./fakes/deviceInfo'))
+jest.mock('react-native-device-info', () => ({
+  ...require('./fakes/deviceInfo'),
+  ...require('./fakes/geolocation').deviceInfoLocationFunctions
+}))
 jest.mock('react-native-edge-to-edge', () => require('./fakes/edgeToEdge'))
 jest.mock('react-native-fs', () => require('./fakes/fs'))
 jest.mock('react-native-localize', () => require('./fakes/localize'))
