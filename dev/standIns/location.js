@@ -1,3 +1,4 @@
+import { shiftPosition, validateFix } from '../../src/core/drive/fix'
 import { createEmitter } from '../../src/tools/emitter'
 import { getDestination } from '../../src/tools/geo'
 import { BUILT_IN_START, createBuiltInDrive } from '../drives/builtInDrive'
@@ -7,6 +8,12 @@ import { createObservable } from './observable'
 const STEADY_INTERVAL_MS = 1000
 // Two fixes with one timestamp would be a repeat.
 const MIN_INTERVAL_MS = 100
+
+/** Moves a recording so that it starts at `start`. Invalid fixes stay invalid. */
+function moveFixes(fixes, start) {
+  const origin = fixes.find(validateFix)
+  return fixes.map(fix => (validateFix(fix) ? shiftPosition(fix, origin, start) : fix))
+}
 
 /**
  * A GPS receiver. Each watch plays the selected source from its start: the built-in drive, steady
@@ -84,6 +91,7 @@ export function createLocationStandIn({ clock }) {
       return () => {
         unsubscribeFromFixes()
         unsubscribeFromAccess()
+        lastFix = null
         clock.clearTimeout(timerId)
       }
     },
@@ -102,9 +110,11 @@ export function createLocationStandIn({ clock }) {
         playSource(() => createBuiltInDrive({ ...BUILT_IN_START, lat, lon }))
       },
 
-      /** Returns the playing time in milliseconds. */
+      /** Returns the playing time in ms. During a drive, it continues from the current position. */
       playDrive(recordedFixes) {
-        const scheduledFixes = scheduleFixes(recordedFixes)
+        const scheduledFixes = scheduleFixes(
+          lastFix ? moveFixes(recordedFixes, lastFix) : recordedFixes
+        )
         playSource(() => scheduledFixes.values())
         return scheduledFixes.at(-1).arrivalMs
       },
