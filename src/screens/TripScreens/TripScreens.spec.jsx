@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { killProcess, launchStore } from '../../../dev/launchStore'
-import { insertSampleTrips } from '../../../dev/sampleData/trips'
+import { writeSampleTrips } from '../../../dev/sampleData/trips'
 import { countCanvasPixels } from '../../../test/support/canvasPixels'
 import { renderApp } from '../../../test/support/renderApp'
 
 async function renderTrips({ pointCount, hasMapToken } = {}) {
   const { device, database } = await launchStore({ hasMapToken })
-  await insertSampleTrips(database, { seed: 3, tripCount: 3, pointCount })
+  await writeSampleTrips(database, { seed: 3, tripCount: 3, pointCount })
   const app = await renderApp(killProcess(device))
   await app.openTab('Trips')
   return app

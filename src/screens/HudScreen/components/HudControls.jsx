@@ -8,6 +8,7 @@ import { stopTrip } from '../../../store/drive'
 import { selectSettings, stepSpeedLimit, updateSettings } from '../../../store/settings'
 import { useStyles } from '../../../styles/useStyles'
 import { AppText, useDevice } from '../../../ui'
+import { useSingleTap } from '../../hooks/useSingleTap'
 import { HudButton } from './HudButton'
 
 // Longer than a double tap, whose second half would otherwise land on a button that just appeared.
@@ -32,6 +33,7 @@ export const HudControls = memo(function HudControls({ onInteraction, onOpenSett
     dispatch(action)
   }
 
+  const toggleDashcam = useSingleTap(() => runControl(toggleRecording()))
   const getSwitchProps = settingName => ({
     label: t(`hud.controls.${settingName}`),
     isOn: settings[settingName],
@@ -63,7 +65,7 @@ export const HudControls = memo(function HudControls({ onInteraction, onOpenSett
         label={t('hud.controls.record')}
         isOn={isRecording}
         disabled={!canStop}
-        onPress={() => runControl(toggleRecording())}
+        onPress={toggleDashcam}
       />
       <HudButton icon="tune-variant" label={t('common.tabs.settings')} onPress={onOpenSettings} />
       <HudButton

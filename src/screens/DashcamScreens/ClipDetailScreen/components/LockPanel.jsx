@@ -6,7 +6,7 @@ import { useStyles } from '../../../../styles/useStyles'
 import { ActionButton, ListRow, Panel } from '../../../../ui'
 import { useAsyncAction } from '../../../hooks/useAsyncAction'
 import { LOCK_APPEARANCES } from '../../clipAppearance'
-import { useSingleTap } from '../../hooks/useSingleTap'
+import { useSingleTap } from '../../../hooks/useSingleTap'
 
 const UNLOCKED_APPEARANCE = { icon: 'lock-open-variant-outline', tone: 'muted' }
 

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectRecorderStatus, toggleRecording } from '../../../../store/dashcam'
 import { ActionButton } from '../../../../ui'
-import { useSingleTap } from '../../hooks/useSingleTap'
+import { useSingleTap } from '../../../hooks/useSingleTap'
 
 export function RecordButton() {
   const { t } = useTranslation()

@@ -1,6 +1,6 @@
 import { useRef } from 'react'
 
-import { useDevice } from '../../../ui'
+import { useDevice } from '../../ui'
 
 const DOUBLE_TAP_MS = 400
 
