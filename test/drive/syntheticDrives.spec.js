@@ -89,6 +89,19 @@ it('counts the distance but not the time of a gap that was mostly parked', () =>
   })
 })
 
+it('does not count the stray speeds of a long stop as moving time on departure', () => {
+  const fixes = recordDrive([CRUISE, { durationS: 280, speedKmh: 0 }, CRUISE])
+  const strayFixes = fixes.map((fix, index) =>
+    fix.speedMps === 0 && index % 3 === 0 ? { ...fix, speedMps: 1 } : fix
+  )
+  expect(trackFixes(strayFixes).movingS).toBeCloseTo(trackFixes(fixes).movingS, -1)
+})
+
+it('measures a log with one fix a minute and no speeds from its second fix', () => {
+  const fixes = recordDrive([{ durationS: 600, speedKmh: 72 }], { intervalMs: 60000 })
+  expect(trackFixes(fixes.map(SPEED_REPORTS['always -1'])).distanceM).toBeCloseTo(540 * 20, 0)
+})
+
 it('shows every speed of an emergency stop unchanged', () => {
   const fixes = recordDrive([
     { durationS: 20, speedKmh: 180, accelerationMps2: 8 },

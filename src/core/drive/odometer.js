@@ -79,13 +79,17 @@ function measureDeparture(countedPosition, unconfirmed, { run, position }) {
     const distanceM = Math.max(unconfirmed.distanceM, displacementM)
     return { distanceM, movingS: getIntervalS(countedPosition, position) }
   }
-  // The run counts in full even if the receiver reported 0 for part of it, and a car rolls a few
-  // metres below the speed threshold as it stops and pulls away.
-  const travel = {
-    distanceM: Math.max(unconfirmed.distanceM, run.pathM + MAX_ROLLING_DISTANCE_M),
-    movingS: Math.max(unconfirmed.movingS, getIntervalS(run.origin, position))
-  }
-  return limitTravel(travel, getDistanceM(countedPosition, run.origin) + run.pathM)
+  // The run counts in full, even if the receiver reported 0 for part of it.
+  const runS = getIntervalS(run.origin, position)
+  // A car also rolls a few metres below the speed threshold as it stops and pulls away.
+  const beforeRun = limitTravel(
+    {
+      distanceM: Math.max(unconfirmed.distanceM - run.pathM, MAX_ROLLING_DISTANCE_M),
+      movingS: Math.max(unconfirmed.movingS - runS, 0)
+    },
+    getDistanceM(countedPosition, run.origin)
+  )
+  return { distanceM: beforeRun.distanceM + run.pathM, movingS: beforeRun.movingS + runS }
 }
 
 /** Adds the `travel` of the segment from the position `from` to `movement.position`. */

@@ -139,7 +139,7 @@ export function createPositionFilter() {
     const isIsolated = hasRecentPrevious && hasOldParent
     if (continuesPrevious) nodes = nodes.filter(other => !isSuperseded(other, previous))
     pendingFixes.push(fix)
-    nodes.push({ ...node, isIsolated })
+    nodes.push({ ...node, isIsolated, isFirstPosition: previous === null })
     const isTrusted = parent === anchor && continuesPrevious && !hasSpeedStep(anchor, fix)
     if (isTrusted) samples.push(...settlePendingFixes(node))
     return samples

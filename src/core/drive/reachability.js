@@ -9,21 +9,22 @@ const TIMESTAMP_MARGIN_S = 0.5
 const SUSTAINED_ACCELERATION_MPS2 = 5
 // The equivalent for a car that must also brake again, to end at a known speed.
 const NET_ACCELERATION_MPS2 = 1.5
-const MAX_UNSUPPORTED_INTERVAL_S = 30
+const MAX_FIRST_INTERVAL_S = 30
 // The mean speed of braking, turning round and returning.
 const MAX_U_TURN_SPEED_MPS = 12
 const MIN_JUMP_DETOUR_M = 100
 
 const getErrorM = (from, to) => getAccuracyM(from) + getAccuracyM(to) + POSITION_MARGIN_M
 
-function getMaxTravelM({ fix: origin, previousFix }, fix) {
+function getMaxTravelM({ fix: origin, previousFix, isFirstPosition }, fix) {
   const intervalS = getIntervalS(origin, fix)
   const isOriginSupported = previousFix !== null
   const arrivalSpeedMps = isOriginSupported ? getSegmentSpeedMps(previousFix, origin) : 0
   const speedMps = Math.max(origin.speedMps ?? 0, fix.speedMps ?? 0, arrivalSpeedMps)
 
+  const isPossiblyCached = isFirstPosition && intervalS > MAX_FIRST_INTERVAL_S
   // Android reports an unknown speed as 0, so the car may be travelling at any speed.
-  if (!isOriginSupported && speedMps === 0 && intervalS <= MAX_UNSUPPORTED_INTERVAL_S) {
+  if (!isOriginSupported && speedMps === 0 && !isPossiblyCached) {
     return MAX_CAR_SPEED_MPS * intervalS
   }
 

@@ -9,8 +9,8 @@ import {
 } from './thresholds'
 
 const MAX_DETOUR_RATIO = 2
-const MULTIPATH_RATIO = 1.25
-const MULTIPATH_MARGIN_M = 10
+const MULTIPATH_RATIO = 2
+const MULTIPATH_MARGIN_M = 8
 const MAX_PARKED_DISPLACEMENT_M = 100
 const TOWN_SPEED_MPS = convertSpeedToMps(30, 'kmh')
 
