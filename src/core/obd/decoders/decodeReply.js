@@ -29,7 +29,8 @@ import { decodeVin, joinVinMessages, VIN_PID } from './vin'
 const POSITIVE_RESPONSE_OFFSET = 0x40
 const NEGATIVE_RESPONSE_SERVICE = 0x7f
 const BUSY_NRCS = ['21', '78']
-const UNSUPPORTED_NRCS = ['11', '12', '31']
+// 7E and 7F (ISO 14229) and 80 (KWP) mean "not supported in the active session".
+const UNSUPPORTED_NRCS = ['11', '12', '31', '7E', '7F', '80']
 const CODE_SERVICES = [SERVICE.storedCodes, SERVICE.pendingCodes, SERVICE.permanentCodes]
 
 // Alone, these say that there was nothing to print. Any other adapter error loses data.
@@ -80,6 +81,11 @@ function decodeMessage(message, request, protocol) {
   return decodeAsHex(message.bytes.slice(1 + request.pids.length))
 }
 
+/** Some clones answer a request that they do not implement with OK instead of `?`. */
+function findRequestError(lines) {
+  return lines.length === 1 && lines[0] === 'OK' ? 'UNKNOWN_COMMAND' : findAdapterError(lines)
+}
+
 function chooseError({ adapterError, isMalformed, answers, refusals, messages }) {
   if (adapterError && !NO_ANSWER_ERRORS.includes(adapterError)) return adapterError
   if (answers.length === 0 && refusals.length > 0) return 'NEGATIVE_RESPONSE'
@@ -119,7 +125,7 @@ export function decodeReply(replyText, command, format) {
   const refusals = collectRefusals(messages, request)
 
   const isMalformed = isDamaged || answers.length < results.length || !replyText.includes(PROMPT)
-  const adapterError = findAdapterError(lines)
+  const adapterError = findRequestError(lines)
   const error = chooseError({ adapterError, isMalformed, answers, refusals, messages })
   const isIntact = !isMalformed && [null, 'NEGATIVE_RESPONSE', ...NO_ANSWER_ERRORS].includes(error)
   return { answers, truncatedAnswers, refusals, isDamaged: !isIntact, error }

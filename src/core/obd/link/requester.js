@@ -49,18 +49,20 @@ export function isRetryable(reply) {
 
 /**
  * Repeats a read until it is intact and has `expectedAnswerCount` answers. Otherwise returns the
- * intact reply with the most answers or, failing that, the last reply.
+ * intact reply with the most answers. If none has any, a damaged or busy reply takes precedence:
+ * it may have held an answer, so the request cannot be called unsupported.
  */
 export async function requestWithRetry(session, command, expectedAnswerCount = 0) {
   let bestReply = null
+  let retryableReply = null
   let reply = null
   for (let attempt = 0; attempt < MAX_READ_ATTEMPTS; attempt++) {
     reply = await session.request(command)
     // Each attempt on a K-line bus that is down takes seconds.
     if (attempt > 0 && isBusDown(reply)) break
-    if (isRetryable(reply)) continue
-    if (reply.answers.length >= expectedAnswerCount) return reply
-    if (!bestReply || reply.answers.length > bestReply.answers.length) bestReply = reply
+    if (isRetryable(reply)) retryableReply = reply
+    else if (reply.answers.length >= expectedAnswerCount) return reply
+    else if (reply.answers.length > (bestReply?.answers.length ?? 0)) bestReply = reply
   }
-  return bestReply ?? reply
+  return bestReply ?? retryableReply ?? reply
 }

@@ -8,6 +8,8 @@ import { runScan } from './scanVehicle'
 
 // Modules acknowledge 04 before they have finished erasing.
 const RESCAN_DELAY_MS = 1000
+// Some modules restart after erasing, and answer nothing meanwhile.
+const RESCAN_RETRY_DELAY_MS = 3000
 
 /** Returns why 04 must not be sent now, or null. A vehicle that does not offer its speed passes. */
 async function checkSpeed(session) {
@@ -45,6 +47,21 @@ async function sendClearRequest(session) {
   }
 }
 
+async function runRescan(session) {
+  await waitForDelay(session.clock, RESCAN_DELAY_MS)
+  const scan = await runScan(session)
+  const hasSilentModule = scan.incompleteReasons.some(
+    ({ key }) => key === 'noResponse' || key === 'moduleSilent'
+  )
+  if (!hasSilentModule || !session.isOpen()) return scan
+
+  await waitForDelay(session.clock, RESCAN_RETRY_DELAY_MS)
+  const repeatedScan = await runScan(session)
+  return repeatedScan.isComplete || repeatedScan.codes.length > scan.codes.length
+    ? repeatedScan
+    : scan
+}
+
 function createNotSentResult(notSentReason, scanBefore) {
   return { outcome: 'notSent', notSentReason, modules: [], scanBefore, scanAfter: null }
 }
@@ -73,8 +90,7 @@ async function runClear(session, hooks) {
   await hooks.recordOutcome?.(verdict)
 
   hooks.onStep?.('rescanning')
-  await waitForDelay(session.clock, RESCAN_DELAY_MS)
-  return { ...verdict, notSentReason: null, scanBefore, scanAfter: await runScan(session) }
+  return { ...verdict, notSentReason: null, scanBefore, scanAfter: await runRescan(session) }
 }
 
 /**

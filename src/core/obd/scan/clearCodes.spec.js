@@ -53,6 +53,16 @@ describe('clearCodes', () => {
     })
   })
 
+  it('repeats the rescan for a module that restarts after 04', async () => {
+    const { clear, clock, controls } = await createFixture({ car: { modules: [ENGINE] } })
+    function recordOutcome() {
+      controls.updateModule(0, { isSilent: true, storedCodes: ['P0301'] })
+      clock.setTimeout(() => controls.updateModule(0, { isSilent: false }), 7000)
+    }
+    const { scanAfter } = await clear({ recordOutcome })
+    expect(scanAfter).toMatchObject({ isComplete: true, codes: [{ code: 'P0301' }] })
+  })
+
   it.each(Object.keys(BUSES))('clears on %s', async protocol => {
     const { clear } = await createFixture({ car: { protocol, modules: [ENGINE, TRANSMISSION] } })
     expect(await clear()).toMatchObject({ outcome: 'cleared', scanAfter: { codes: [] } })
@@ -83,6 +93,16 @@ describe('clearCodes does not send 04', () => {
       {},
       'speedUnknown'
     )
+  })
+
+  it('if the only answer about the speed is damaged and the others are lost', async () => {
+    const replies = { '010D': ['7E8 03 41', ...Array(5).fill('NO DATA')] }
+    await expectNotSent(await createFixture({ replies }), {}, 'speedUnknown')
+  })
+
+  it('if the only answer about the freeze frame is damaged and nobody confirms', async () => {
+    const replies = { '020200': ['7E8 05 42 02', ...Array(5).fill('NO DATA')] }
+    await expectNotSent(await createFixture({ replies }), {}, 'cancelled')
   })
 
   it('if the link drops during the re-read', async () => {

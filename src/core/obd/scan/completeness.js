@@ -26,11 +26,10 @@ export function findReplyProblems(reply) {
 }
 
 /** Without headers `moduleId` is null, and the totals of all modules are compared. */
-function findModuleCountProblem({ moduleId, statuses, answers, hasCountByte }) {
+function findModuleCountProblem({ moduleId, statuses, answers, isCountRequired }) {
   const codes = answers.flatMap(answer => answer.value)
   if (statuses.length === 0) {
-    // Without any count, a lost line of codes would go unnoticed.
-    return hasCountByte || codes.length === 0 ? null : createProblem('countUnavailable', moduleId)
+    return isCountRequired && codes.length > 0 ? createProblem('countUnavailable', moduleId) : null
   }
 
   const expectedCount = combineMonitorStatuses(statuses).storedCodeCount
@@ -43,9 +42,10 @@ function findModuleCountProblem({ moduleId, statuses, answers, hasCountByte }) {
 /**
  * Checks each module's stored codes against the count in its status.
  *
- * @param {{statuses: ModuleStatus[], answers: object[], hasCountByte: boolean}} evidence
+ * @param {{statuses: ModuleStatus[], answers: object[], isCountRequired: boolean}} evidence
+ *   `isCountRequired` is true if only a count would reveal a lost line of codes.
  */
-export function findCountProblems({ statuses, answers, hasCountByte }) {
+export function findCountProblems({ statuses, answers, isCountRequired }) {
   if (statuses.length === 0 && answers.length === 0) return [createProblem('noResponse')]
 
   const problems = listModuleIds([...statuses, ...answers])
@@ -54,7 +54,7 @@ export function findCountProblems({ statuses, answers, hasCountByte }) {
         moduleId,
         statuses: statuses.filter(status => status.moduleId === moduleId),
         answers: answers.filter(answer => answer.moduleId === moduleId),
-        hasCountByte
+        isCountRequired
       })
     )
     .filter(Boolean)

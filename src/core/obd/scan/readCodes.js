@@ -1,26 +1,33 @@
 import { PID } from '../decoders/pids'
 import { findMissingModuleIds } from '../link/moduleRegistry'
-import { requestWithRetry } from '../link/requester'
+import { isRetryable, requestWithRetry } from '../link/requester'
 import { isCanProtocol } from '../protocol/protocols'
 import { createProblem, findCountProblems, listModuleIds } from './completeness'
 import { readCodeList } from './readCodeList'
 
-// A module that does not offer a service looks the same as one whose answer was lost.
-const MIN_UNCOUNTED_ATTEMPTS_IF_SILENT = 4
+// Without a count, only repetition distinguishes a lost line from one that no module sent.
+const MIN_UNCOUNTED_ATTEMPTS = 4
 
 export function getStatusModuleIds(session) {
   return session.modules.getModuleIds(PID.monitorStatus)
 }
 
-/** @returns {Promise<import('./completeness').ModuleStatus[]>} */
+/** @returns {Promise<{statuses: import('./completeness').ModuleStatus[], isSupported: boolean}>} */
 async function readStatuses(session) {
   const reply = await requestWithRetry(session, '0101', getStatusModuleIds(session).length)
-  if (reply.isDamaged) return []
+  const answers = reply.isDamaged ? [] : reply.answers
   session.modules.addModules(
     PID.monitorStatus,
-    reply.answers.map(answer => answer.moduleId)
+    answers.map(answer => answer.moduleId)
   )
-  return reply.answers.map(({ moduleId, value }) => ({ moduleId, ...value.get(PID.monitorStatus) }))
+  return {
+    statuses: answers.map(({ moduleId, value }) => ({ moduleId, ...value.get(PID.monitorStatus) })),
+    isSupported: answers.length > 0 || isRetryable(reply)
+  }
+}
+
+function createSilentModuleProblems(moduleIds) {
+  return [...new Set(moduleIds)].map(moduleId => createProblem('moduleSilent', moduleId))
 }
 
 /** Finds the modules that should have given a status and did not. */
@@ -35,28 +42,57 @@ function findStatusProblems(session, statuses, { codes, answers, problems }) {
     )
 }
 
+/** Where no module supports 0101, finds those that are absent from an otherwise whole list. */
+function findUnlistedModuleProblems(session, { answers, problems }) {
+  if (problems.length > 0) return []
+  return createSilentModuleProblems(findMissingModuleIds(getStatusModuleIds(session), answers))
+}
+
+/** True if enough replies have had the same number of messages to rule out a lossy link. */
+function hasStableMessageCount(replies) {
+  const messageCounts = new Set(replies.map(reply => reply.answers.length))
+  return replies.length >= MIN_UNCOUNTED_ATTEMPTS && messageCounts.size === 1
+}
+
 /** Reads every module's status (0101) and stored codes (03), and checks one against the other. */
 export async function readStoredCodes(session) {
-  const hasCountByte = isCanProtocol(session.protocol)
-  let statuses = await readStatuses(session)
+  let statusResult = await readStatuses(session)
   let hasRereadStatuses = false
 
-  async function findProblems({ answers }) {
-    const isStatusMissing = findMissingModuleIds(listModuleIds(answers), statuses).length > 0
-    const hasProblems = findCountProblems({ statuses, answers, hasCountByte }).length > 0
+  function checkCounts(reply, earlierReplies) {
+    const isCountRequired =
+      !isCanProtocol(session.protocol) &&
+      (statusResult.isSupported || !hasStableMessageCount([...earlierReplies, reply]))
+    return findCountProblems({
+      statuses: statusResult.statuses,
+      answers: reply.answers,
+      isCountRequired
+    })
+  }
+
+  async function findProblems(reply, earlierReplies) {
+    const { statuses } = statusResult
+    const isStatusMissing = findMissingModuleIds(listModuleIds(reply.answers), statuses).length > 0
+    const hasProblems = checkCounts(reply, earlierReplies).length > 0
     if ((isStatusMissing || hasProblems) && !hasRereadStatuses) {
       hasRereadStatuses = true
       // The status may be the reply that lost a line, or a code may have been stored since.
-      const newStatuses = await readStatuses(session)
-      if (newStatuses.length >= statuses.length) statuses = newStatuses
+      const reread = await readStatuses(session)
+      statusResult = {
+        statuses: reread.statuses.length >= statuses.length ? reread.statuses : statuses,
+        isSupported: statusResult.isSupported || reread.isSupported
+      }
     }
-    return findCountProblems({ statuses, answers, hasCountByte })
+    return checkCounts(reply, earlierReplies)
   }
 
   const getModuleIds = () => getStatusModuleIds(session)
   const list = await readCodeList(session, { command: '03', getModuleIds, findProblems })
-  const problems = [...list.problems, ...findStatusProblems(session, statuses, list)]
-  return { ...list, statuses, problems }
+  const { statuses, isSupported } = statusResult
+  const moduleProblems = isSupported
+    ? findStatusProblems(session, statuses, list)
+    : findUnlistedModuleProblems(session, list)
+  return { ...list, statuses, problems: [...list.problems, ...moduleProblems] }
 }
 
 /**
@@ -71,7 +107,7 @@ export function readUncountedCodes(session, command) {
         [...reply.answers, ...reply.refusals]
       )
     )
-    return [...new Set(silentIds)].map(moduleId => createProblem('moduleSilent', moduleId))
+    return createSilentModuleProblems(silentIds)
   }
 
   const getModuleIds = () => getStatusModuleIds(session)
@@ -79,6 +115,6 @@ export function readUncountedCodes(session, command) {
     command,
     getModuleIds,
     findProblems,
-    minAttemptsIfSilent: MIN_UNCOUNTED_ATTEMPTS_IF_SILENT
+    minAttemptsIfSilent: MIN_UNCOUNTED_ATTEMPTS
   })
 }

@@ -4,6 +4,7 @@ import { replaceReplies } from '../../../../test/support/replaceReplies'
 import { scanVehicle } from './scanVehicle'
 
 const FOUR_CODES = ['P0101', 'P0202', 'C1303', 'U3FFF']
+const K_LINE_CODES = ['P0133', 'P0171', 'P0302', 'P0505']
 const VIN = 'TESTVEH0000000042'
 
 /** `prepare(simulation)` runs between connecting and scanning. */
@@ -120,7 +121,8 @@ describe('scanVehicle', () => {
 describe('a scan is complete', () => {
   it.each([
     ['unanswered', { permanentCodes: null }],
-    ['refused as unsupported', { refusals: { 0x0a: 0x11, 0x02: 0x11, 0x09: 0x12 } }]
+    ['refused as unsupported', { refusals: { 0x0a: 0x11, 0x02: 0x11, 0x09: 0x12 } }],
+    ['refused in the active session', { refusals: { 0x0a: 0x7f } }]
   ])('when optional services are %s', async (_, module) => {
     expect(await scanCar({ modules: [module] })).toMatchObject({
       isComplete: true,
@@ -128,6 +130,28 @@ describe('a scan is complete', () => {
       unreadParts: []
     })
   })
+
+  it('when a clone answers optional services with OK', async () => {
+    const replies = { '07': 'OK', '0A': 'OK', '020200': 'OK', '0902': 'OK' }
+    expect(await scanCar('faulty', { replies })).toMatchObject({
+      isComplete: true,
+      unsupportedStatuses: ['pending', 'permanent'],
+      unreadParts: []
+    })
+  })
+
+  it.each([
+    ['diesel', 'none', ['P0401', 'P2002']],
+    ['kLine', 'none', K_LINE_CODES],
+    ['kLine', 'clone', K_LINE_CODES]
+  ])(
+    'when the car %s never answers 0101, with the adapter fault %s',
+    async (car, adapterFault, codes) => {
+      const scan = await scanCar(car, { adapterFault, replies: { '0101': 'NO DATA' } })
+      expect(scan).toMatchObject({ isComplete: true, isLampOn: null })
+      expect(listCodes(scan)).toEqual(codes)
+    }
+  )
 
   it('when 03 gives NO DATA and the status counts no codes', async () => {
     const scan = await scanCar('healthy', { replies: { '03': 'NO DATA' } })
@@ -219,9 +243,20 @@ describe('a scan is incomplete', () => {
   })
 
   it('when the status cannot be read, and keeps the codes', async () => {
-    const scan = await scanCar('diesel', { replies: { '0101': 'NO DATA' } })
+    const scan = await scanCar('diesel', { replies: { '0101': 'BUFFER FULL' } })
     expectIncomplete(scan, { key: 'countUnavailable' })
     expect(listCodes(scan)).toEqual(['P0401', 'P2002'])
+  })
+
+  it('when 0101 is never answered and the replies to 03 differ in length', async () => {
+    const replies = { '0101': 'NO DATA', '03': Array(3).fill('43 01 33 01 71 03 02') }
+    const scan = await scanCar('kLine', { adapterFault: 'clone', replies })
+    expectIncomplete(scan, { key: 'countUnavailable' })
+  })
+
+  it('when 0101 is never answered and a module is absent from 03', async () => {
+    const replies = { '0101': 'NO DATA', '03': '7E8 02 43 00' }
+    expectIncomplete(await scanCar('faulty', { replies }), { key: 'moduleSilent', moduleId: '7E9' })
   })
 
   it('when a module stays busy', async () => {
