@@ -7,6 +7,8 @@ import { sendAllowingTimeout } from './transport'
 
 export const MAX_READ_ATTEMPTS = 6
 
+// Each NO DATA costs the adapter's whole timeout.
+const MAX_NO_DATA_ATTEMPTS = 3
 // J1850 modules built before 2002 need this long between requests.
 const J1850_REQUEST_GAP_MS = 100
 const BUSY_REQUEST_GAP_MS = 1500
@@ -65,4 +67,14 @@ export async function requestWithRetry(session, command, expectedAnswerCount = 0
     else if (reply.answers.length > (bestReply?.answers.length ?? 0)) bestReply = reply
   }
   return bestReply ?? retryableReply ?? reply
+}
+
+/** As `requestWithRetry`, for a PID that a module should answer: NO DATA may be a lost line. */
+export async function requestSupportedPid(session, command) {
+  let reply = null
+  for (let attempt = 0; attempt < MAX_NO_DATA_ATTEMPTS; attempt++) {
+    reply = await requestWithRetry(session, command)
+    if (reply.error !== 'NO_DATA') break
+  }
+  return reply
 }

@@ -1,7 +1,8 @@
 import { PID, PID_BY_ID, PIDS, PIDS_PER_SUPPORT_MASK } from '../decoders/pids'
-import { isRetryable, requestWithRetry } from '../link/requester'
+import { isRetryable, requestSupportedPid, requestWithRetry } from '../link/requester'
 import { isCanProtocol } from '../protocol/protocols'
 import { formatPidRequest, SERVICE } from '../protocol/requests'
+import { listModuleIds } from './completeness'
 
 const MAX_CAN_BATCH_SIZE = 3
 const GAUGE_PIDS = PIDS.filter(pid => pid.gauge).map(pid => pid.id)
@@ -10,25 +11,31 @@ function formatRequest(pids) {
   return formatPidRequest(SERVICE.freezeFrame, pids)
 }
 
-/** Follows the support masks of service 02. Where one cannot be read, that of service 01 serves. */
-async function readFramePids(session) {
-  const framePids = []
+/**
+ * Follows the support masks of service 02 in the modules `moduleIds`. Where a mask cannot be read,
+ * the PIDs that service 01 offers in its place are the `guessedPids`.
+ */
+async function readFramePids(session, moduleIds) {
+  const advertisedPids = []
+  let guessedPids = []
   for (let maskPid = 0; maskPid < Math.max(...GAUGE_PIDS); maskPid += PIDS_PER_SUPPORT_MASK) {
-    const reply = await requestWithRetry(session, formatRequest([maskPid]))
-    if (reply.error) {
-      framePids.push(...GAUGE_PIDS.filter(pid => pid > maskPid && session.modules.isSupported(pid)))
+    const reply = await requestSupportedPid(session, formatRequest([maskPid]))
+    const answers = reply.answers.filter(({ moduleId }) => moduleIds.includes(moduleId))
+    if (reply.error || answers.length < moduleIds.length) {
+      guessedPids = GAUGE_PIDS.filter(pid => pid > maskPid && session.modules.isSupported(pid))
       break
     }
-    framePids.push(...reply.answers.flatMap(({ value }) => value.get(maskPid)))
-    if (!framePids.includes(maskPid + PIDS_PER_SUPPORT_MASK)) break
+    advertisedPids.push(...answers.flatMap(({ value }) => value.get(maskPid)))
+    if (!advertisedPids.includes(maskPid + PIDS_PER_SUPPORT_MASK)) break
   }
-  return GAUGE_PIDS.filter(pid => framePids.includes(pid))
+  return { supportedPids: GAUGE_PIDS.filter(pid => advertisedPids.includes(pid)), guessedPids }
 }
 
-/** Requests `pids` in batches until the first batch that is not answered in full, then singly. */
-async function requestFramePids(session, pids) {
+/** Requests PIDs in batches until the first batch that is not answered in full, then singly. */
+async function requestFrameValues(session, moduleIds) {
+  const { supportedPids, guessedPids } = await readFramePids(session, moduleIds)
   const replies = []
-  let remainingPids = pids
+  let remainingPids = [...supportedPids, ...guessedPids]
   while (isCanProtocol(session.protocol) && remainingPids.length > 1) {
     const batch = remainingPids.slice(0, MAX_CAN_BATCH_SIZE)
     const reply = await session.request(formatRequest(batch))
@@ -38,7 +45,8 @@ async function requestFramePids(session, pids) {
     remainingPids = remainingPids.slice(batch.length)
   }
   for (const pid of remainingPids) {
-    replies.push(await requestWithRetry(session, formatRequest([pid])))
+    const requestPid = supportedPids.includes(pid) ? requestSupportedPid : requestWithRetry
+    replies.push(await requestPid(session, formatRequest([pid])))
   }
   return replies
 }
@@ -68,8 +76,7 @@ export async function readFreezeFrames(session, expectedAnswerCount) {
     .map(({ moduleId, value }) => ({ moduleId, code: value.get(PID.freezeFrameCode) }))
     .filter(trigger => trigger.code !== null)
   const canAssignValues = triggers.length === 1 || (triggers.length > 1 && session.hasHeaders)
-  const pids = canAssignValues ? await readFramePids(session) : []
-  const replies = await requestFramePids(session, pids)
+  const replies = canAssignValues ? await requestFrameValues(session, listModuleIds(triggers)) : []
 
   const answers = replies.filter(reply => !reply.isDamaged).flatMap(reply => reply.answers)
   return {

@@ -1,6 +1,6 @@
 import { combineMonitorStatuses } from '../decoders/monitorStatus'
 import { PID } from '../decoders/pids'
-import { isRetryable, requestWithRetry } from '../link/requester'
+import { isRetryable, requestSupportedPid, requestWithRetry } from '../link/requester'
 import { formatPidRequest, SERVICE } from '../protocol/requests'
 import { createProblem, listModuleIds } from './completeness'
 import { getStatusModuleIds, readStoredCodes, readUncountedCodes } from './readCodes'
@@ -81,7 +81,7 @@ async function readDistances(session) {
   }
   for (const [field, pid] of Object.entries(pidByField)) {
     if (!session.modules.isSupported(pid)) continue
-    const reply = await requestWithRetry(session, formatPidRequest(SERVICE.currentData, [pid]))
+    const reply = await requestSupportedPid(session, formatPidRequest(SERVICE.currentData, [pid]))
     details.hasFailed ||= isRetryable(reply)
     if (!reply.error) details[field] = Math.max(...reply.answers.map(({ value }) => value.get(pid)))
   }

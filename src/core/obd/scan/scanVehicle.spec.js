@@ -106,6 +106,13 @@ describe('scanVehicle', () => {
     expect(listCodes(await scanCar({ modules: [{ storedCodes }] }))).toEqual(storedCodes)
   })
 
+  it('reads a freeze-frame value whose line is lost twice', async () => {
+    const { freezeFrames } = await scanCar('kLine', {
+      replies: { '020D00': ['NO DATA', 'NO DATA'] }
+    })
+    expect(freezeFrames[0].values.speed).toBe(87)
+  })
+
   it('keeps the freeze frames of two modules apart', async () => {
     const transmission = { freezeFrameCode: 'P0700', sensors: { 0x0d: () => [12] } }
     const { freezeFrames } = await scanCar({
@@ -171,7 +178,9 @@ describe('a scan is complete', () => {
     ['out of date', '0101', '7E8 06 41 01 82 07 65 04\r7E9 06 41 01 81 04 00 00'],
     ['busy', '03', '7E8 03 7F 03 78'],
     ['for another request', '03', '7E8 04 41 0C 1A F8'],
-    ['NO DATA', '0A', 'NO DATA']
+    ['NO DATA', '0A', 'NO DATA'],
+    ['NO DATA', '0131', 'NO DATA'],
+    ['missing a module', '020000', '7E9 07 42 00 00 40 00 00 00']
   ])('after a first reply that is %s (%s)', async (_, command, replyText) => {
     const scan = await scanCar('faulty', { replies: { [command]: [replyText] } })
     expect(scan).toEqual(await scanCar('faulty'))
