@@ -1,4 +1,5 @@
 import { describeCode, parseTypedCode } from '../../../src/core/obd/definitions'
+import { UNKNOWN_DEFINITION } from '../../../src/core/obd/definitions/describeCode'
 import { CodedError } from '../../../src/tools/codedError'
 
 export async function getDefinition(code, make = null) {
@@ -6,18 +7,20 @@ export async function getDefinition(code, make = null) {
   return { code, description, source }
 }
 
-function parseCodeArgument(text) {
+/** A malformed `text` gets an entry with an `error`, so that the other codes are still described. */
+function describeArgument(text, make) {
   const { code, error } = parseTypedCode(text)
-  if (!error) return code
-  throw new CodedError(
-    'invalidInput',
-    `"${text}" is not a fault code (${error}). Expected P, C, B or U, a digit from 0 to 3 and three hex digits, as in P0420.`
-  )
+  if (!error) return getDefinition(code, make)
+  return {
+    code: text,
+    ...UNKNOWN_DEFINITION,
+    error: `"${text}" is not a fault code (${error}). Expected P, C, B or U, a digit from 0 to 3 and three hex digits, as in P0420.`
+  }
 }
 
 export function runDescribe({ positionals, make }) {
   if (positionals.length === 0) {
     throw new CodedError('invalidInput', 'describe takes one or more codes, such as P0420.')
   }
-  return Promise.all(positionals.map(parseCodeArgument).map(code => getDefinition(code, make)))
+  return Promise.all(positionals.map(text => describeArgument(text, make)))
 }

@@ -17,10 +17,16 @@ describe('PID formulas', () => {
     ['throttle', 0x11, '33', 20],
     ['oxygenBank1Sensor1', 0x14, '5AFF', 0.45],
     ['distanceWithLampOn', 0x21, '0101', 257],
+    ['railOverManifold', 0x22, '03E8', 79],
     ['fuelRailPressure', 0x23, '0BB8', 30000],
     ['lambdaFromVoltage', 0x24, '80006000', 1],
+    ['egrError', 0x2d, '40', -50],
     ['fuelLevel', 0x2f, '66', 40],
+    ['catalystTemperature', 0x3c, '1194', 410],
     ['batteryVoltage', 0x42, '3714', 14.1],
+    ['absoluteLoad', 0x43, '01FE', 200],
+    ['pedalPositionD', 0x49, '33', 20],
+    ['timeSinceClear', 0x4e, '0100', 256],
     ['fuelRate', 0x5e, '0032', 2.5]
   ])('decodes %s', (key, id, hexDigits, expectedValue) => {
     const data = parseHexBytes(hexDigits)

@@ -2,7 +2,7 @@ import { GENERIC_DEFINITION_FILES } from '../../../data/genericDefinitions'
 import { getCodeSystem, isManufacturerCode } from './codeFormat'
 import { findMake } from './makes'
 
-const UNKNOWN_DEFINITION = { description: 'Unknown code', source: 'unknown' }
+export const UNKNOWN_DEFINITION = { description: 'Unknown code', source: 'unknown' }
 
 async function findMakeDefinition(code, family) {
   // Makes define only manufacturer codes, so most scans never have to load this file.
