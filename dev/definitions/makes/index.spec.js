@@ -1,4 +1,4 @@
-import { isManufacturerCode } from '../../../src/core/obd/definitions/codeFormat'
+import { mayHaveMakeDefinition } from '../../../src/core/obd/definitions/codeFormat'
 import { findMake, MAKE_NAMES } from '../../../src/core/obd/definitions/makes'
 import { PART_CATEGORIES } from '../../../src/data/derivedGuidance'
 import { describeWithReferenceFile } from '../../../test/support/referenceData'
@@ -57,8 +57,8 @@ describe('make catalogue', () => {
     expect(descriptionsByKey.size).toBe(definitions.length)
   })
 
-  it('defines only codes in a manufacturer range', () => {
-    expect(definitions.filter(({ code }) => !isManufacturerCode(code))).toEqual([])
+  it('defines only codes that are looked up by make', () => {
+    expect(definitions.filter(({ code }) => !mayHaveMakeDefinition(code))).toEqual([])
   })
 
   it('has no run that lacks `decimal` and counts into hexadecimal digits', () => {

@@ -13,6 +13,11 @@ export function isManufacturerCode(code) {
   return /^(P1|P3[0-3]|[BCU][12])/.test(code)
 }
 
+/** Tells whether a make may define `code`. GM also gives codes in C0 meanings of its own. */
+export function mayHaveMakeDefinition(code) {
+  return isManufacturerCode(code) || code.startsWith('C0')
+}
+
 /**
  * Parses a typed fault code into `{code}` or `{error}`, where `error` is one of 'empty',
  * 'missingLetter', 'unknownLetter', 'tooShort', 'tooLong' and 'invalidCharacter'.

@@ -1,12 +1,12 @@
 import { GENERIC_DEFINITION_FILES } from '../../../data/genericDefinitions'
-import { getCodeSystem, isManufacturerCode } from './codeFormat'
+import { getCodeSystem, isManufacturerCode, mayHaveMakeDefinition } from './codeFormat'
 import { findMake } from './makes'
 
 export const UNKNOWN_DEFINITION = { description: 'Unknown code', source: 'unknown' }
 
 async function findMakeDefinition(code, family) {
-  // Makes define only manufacturer codes, so most scans never have to load this file.
-  if (!isManufacturerCode(code)) return undefined
+  // Most scans hold only standard codes, and never have to load this file.
+  if (!mayHaveMakeDefinition(code)) return undefined
 
   const { default: definitions } = await import('../../../data/makeDefinitions.json')
   return definitions.find(definition => definition.code === code && definition.make === family)

@@ -17,6 +17,13 @@ describe('describeCode', () => {
     expect(description).toBe('Cylinder 5 fuel injector: circuit fault that comes and goes')
   })
 
+  it("prefers a make's own meaning of a standard code", async () => {
+    expect(await describeCode('C0035', 'Chevrolet')).toMatchObject({
+      description: 'Front left wheel speed sensor: circuit fault',
+      source: 'make'
+    })
+  })
+
   it('shares definitions between sister makes', async () => {
     const fordResult = await describeCode('P1234', 'Ford')
     expect(await describeCode('P1234', 'lincoln')).toEqual({ ...fordResult, makeName: 'Lincoln' })
