@@ -1,4 +1,3 @@
-import { SourceMap } from 'node:module'
 import path from 'node:path'
 
 import { getProjectPath, readJson, readText } from '../native/projectFiles'
@@ -20,22 +19,24 @@ export function buildReleaseBundle(platform) {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`
   ])
-  const lines = readText(bundlePath).split('\n')
-  const sourceMapJson = readJson(`${bundlePath}.map`)
-  const sourceMap = new SourceMap(sourceMapJson)
+  const sourcePaths = readJson(`${bundlePath}.map`).sources.map(getRelativePath)
+  // After its polyfills, Metro defines each module with __d(, in the order of the source map.
+  const modulePaths = sourcePaths.slice(sourcePaths.indexOf('index.js'))
+  const moduleCodes = readText(bundlePath)
+    .split(/^__d\(/m)
+    .slice(1)
+  if (moduleCodes.length !== modulePaths.length) {
+    throw new Error(`${moduleCodes.length} modules do not match ${modulePaths.length} sources`)
+  }
 
   return {
     bundlePath,
-    sourcePaths: sourceMapJson.sources.map(getRelativePath),
+    sourcePaths,
 
-    /** Returns the sorted owners of the minified code that matches the global regex `pattern`. */
+    /** Returns the sorted owners of the modules whose minified code matches `pattern`. */
     findOwners(pattern) {
-      const sourcePaths = lines.flatMap((line, lineIndex) =>
-        [...line.matchAll(pattern)].map(
-          match => sourceMap.findEntry(lineIndex, match.index).originalSource
-        )
-      )
-      return [...new Set(sourcePaths.map(getRelativePath).map(getOwner))].sort()
+      const matchingPaths = modulePaths.filter((_, index) => pattern.test(moduleCodes[index]))
+      return [...new Set(matchingPaths.map(getOwner))].sort()
     }
   }
 }
