@@ -107,7 +107,8 @@ export function decodeReply(replyText, command, format) {
   const request = parseRequest(command)
   const lines = removeEcho(splitLines(replyText), command)
   const frames = parseFrames(selectFrameLines(lines), format)
-  const protocol = format.protocol === 'unknown' ? inferCodeListProtocol(frames) : format.protocol
+  const isProtocolUncertain = format.protocol === 'unknown' || format.isCanUnconfirmed
+  const protocol = isProtocolUncertain ? inferCodeListProtocol(frames) : format.protocol
   const { messages, isDamaged } = assembleMessages(frames)
 
   const responses = messages.filter(message => isResponseTo(request, message))

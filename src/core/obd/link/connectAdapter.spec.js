@@ -95,13 +95,13 @@ describe('connectAdapter', () => {
 })
 
 describe('openSession', () => {
-  /** `getSupportLine(hasHeaders)` answers 0100. The adapter reports KWP. */
-  function openScriptedSession(getSupportLine) {
+  /** `getSupportLine(hasHeaders)` answers 0100. The adapter reports KWP by default. */
+  function openScriptedSession(getSupportLine, linesByCommand) {
     let hasHeaders = false
     const channel = createScriptedChannel(command => {
       if (command.startsWith('ATH')) hasHeaders = command === 'ATH1'
       if (command === '0100') return [`${getSupportLine(hasHeaders)}\r\r>`]
-      const lines = { ATZ: 'ELM327 v1.5', ATDPN: 'A5' }
+      const lines = { ATZ: 'ELM327 v1.5', ATDPN: 'A5', ...linesByCommand }
       return [`${lines[command] ?? 'OK'}\r\r>`]
     })
     return openSession({ channel, clock: createClockStandIn() })
@@ -123,6 +123,18 @@ describe('openSession', () => {
     const session = await openScriptedSession(() => '7E8 06 41 00 80 00 00 00')
     expect(session.protocol).toBe('can11')
   })
+
+  it.each([
+    ['K-line', '41 00 80 00 00 00', '43 01 33 00 00 00 00'],
+    ['CAN', '41 00 80 00 00 00', '43 01 01 33'],
+    ['padded CAN', '41 00 80 00 00 00 00', '43 01 01 33 00 00 00']
+  ])(
+    'reads a %s list from a clone that reports CAN and has no headers',
+    async (_, supportLine, codeLine) => {
+      const session = await openScriptedSession(() => supportLine, { ATDPN: 'A6', '03': codeLine })
+      expect((await session.request('03')).answers).toMatchObject([{ value: ['P0133'] }])
+    }
+  )
 
   it('turns off headers that it cannot read', async () => {
     const session = await openScriptedSession(

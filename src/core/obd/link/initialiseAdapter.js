@@ -3,7 +3,7 @@ import { decodeAdapterReply } from '../decoders/decodeAdapterReply'
 import { decodeReply, isBusDown } from '../decoders/decodeReply'
 import { detectFormat } from '../decoders/detectFormat'
 import { PROMPT, splitLines } from '../protocol/lines'
-import { getProtocolByNumber } from '../protocol/protocols'
+import { getProtocolByNumber, isCanProtocol } from '../protocol/protocols'
 import { TIMEOUT_MS } from './timeouts'
 import { sendAllowingTimeout } from './transport'
 
@@ -61,14 +61,14 @@ function assertAnswered(probe) {
 }
 
 /**
- * With neither headers nor a protocol number, lists of codes are told apart by their length, and
+ * Without headers nothing confirms ATDPN, so lists of codes are told apart by their length, and
  * padding would make CAN look like K-line. An adapter that prints padding does so for 0100 too.
  */
 function refineFormat(format, replyText) {
-  const isPaddedCan =
-    format.protocol === 'unknown' &&
-    splitLines(replyText).some(line => PADDED_SUPPORT_LINE.test(line))
-  return isPaddedCan ? { ...format, protocol: 'can' } : format
+  if (format.hasHeaders) return format
+  const printsPadding = splitLines(replyText).some(line => PADDED_SUPPORT_LINE.test(line))
+  if (!printsPadding) return { ...format, isCanUnconfirmed: isCanProtocol(format.protocol) }
+  return format.protocol === 'unknown' ? { ...format, protocol: 'can' } : format
 }
 
 /**

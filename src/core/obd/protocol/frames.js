@@ -11,6 +11,7 @@ import {
  * @typedef {object} ReplyFormat
  * @property {import('..').Protocol} protocol
  * @property {boolean} hasHeaders
+ * @property {boolean} [isCanUnconfirmed] Only ATDPN, which clones misreport, says that it is CAN.
  *
  * @typedef {object} Frame
  * @property {'single'|'first'|'consecutive'} type
