@@ -2,6 +2,7 @@ import { fromByteArray } from 'base64-js'
 import { chromium } from 'playwright-core'
 import which from 'which'
 
+import { DOUBLE_TAP_RADIUS, DOUBLE_TAP_TIMEOUT_MS } from '../../src/ui/useSingleTap'
 import { getDiskSnapshot } from '../standIns/disk'
 
 export const SMALL_PHONE = { width: 360, height: 640 }
@@ -76,8 +77,18 @@ export function advanceClock(page, durationMs) {
   return page.evaluate(delayMs => window.device.clock.controls.advance(delayMs), durationMs)
 }
 
-export function tapButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click()
+let lastTapY = null
+
+/** Taps a button, late enough that the app cannot take it for the second tap of a double tap. */
+export async function tapButton(scope, name) {
+  const button = scope.getByRole('button', { name, exact: true })
+  const { y, height } = await button.evaluate(element => element.getBoundingClientRect().toJSON())
+  const tapY = y + height / 2
+  if (lastTapY !== null && Math.abs(tapY - lastTapY) < DOUBLE_TAP_RADIUS) {
+    await button.page().waitForTimeout(DOUBLE_TAP_TIMEOUT_MS)
+  }
+  lastTapY = tapY
+  await button.click()
 }
 
 export function openTab(page, name) {

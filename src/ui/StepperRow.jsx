@@ -16,6 +16,7 @@ export function StepperRow({ value, valueText, range, onStep, ...rowProps }) {
       trailing={
         <View style={styles.stepper}>
           <IconAction
+            isRepeatable
             icon="minus"
             label={t('common.decrease', { label })}
             disabled={value <= range.min}
@@ -25,6 +26,7 @@ export function StepperRow({ value, valueText, range, onStep, ...rowProps }) {
             {valueText}
           </AppText>
           <IconAction
+            isRepeatable
             icon="plus"
             label={t('common.increase', { label })}
             disabled={value >= range.max}

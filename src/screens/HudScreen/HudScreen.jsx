@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
 import { selectDrive } from '../../store/drive'
 import { useStyles } from '../../styles/useStyles'
-import { useDevice } from '../../ui'
+import { Touchable, useDevice } from '../../ui'
 import { HudControls } from './components/HudControls'
 import { LiveDisplay } from './components/LiveDisplay'
 import { LocationProblem } from './components/LocationProblem'
@@ -42,8 +42,7 @@ export function HudScreen({ navigation }) {
         ) : (
           <>
             <LiveDisplay width={width} height={height} />
-            <Pressable
-              role="button"
+            <Touchable
               aria-label={t('hud.showControls')}
               onPress={showControls}
               onLongPress={openSettings}

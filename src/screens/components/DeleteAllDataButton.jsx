@@ -37,7 +37,8 @@ export function DeleteAllDataButton() {
       >
         <TextField
           label={t('settings.deleteAll.prompt', { keyword })}
-          value={typedText}
+          // Uncontrolled: a portal passes props on a render late, which makes the caret jump.
+          defaultValue=""
           onChangeText={setTypedText}
           autoCapitalize="characters"
           autoCorrect={false}

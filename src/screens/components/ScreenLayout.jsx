@@ -36,7 +36,7 @@ export function ScreenLayout({ title, actions, body = 'scroll', footer, children
 
   const footerView = footer && <View style={styles.footer}>{footer}</View>
 
-  // The focus check keeps a double tap from also leaving the screen underneath.
+  // A closing screen takes taps during its animation, and must not close the one underneath.
   const goBack = () => navigation.isFocused() && navigation.goBack()
 
   return (

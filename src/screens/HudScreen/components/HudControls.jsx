@@ -8,10 +8,9 @@ import { stopTrip } from '../../../store/drive'
 import { selectSettings, stepSpeedLimit, updateSettings } from '../../../store/settings'
 import { useStyles } from '../../../styles/useStyles'
 import { AppText, useDevice } from '../../../ui'
-import { useSingleTap } from '../../hooks/useSingleTap'
 import { HudButton } from './HudButton'
 
-// Longer than a double tap, whose second half would otherwise land on a button that just appeared.
+// A hand that grabs the phone touches it at several points, which is not a double tap.
 const STOP_ENABLE_DELAY_MS = 500
 
 export const HudControls = memo(function HudControls({ onInteraction, onOpenSettings }) {
@@ -33,7 +32,6 @@ export const HudControls = memo(function HudControls({ onInteraction, onOpenSett
     dispatch(action)
   }
 
-  const toggleDashcam = useSingleTap(() => runControl(toggleRecording()))
   const getSwitchProps = settingName => ({
     label: t(`hud.controls.${settingName}`),
     isOn: settings[settingName],
@@ -46,6 +44,7 @@ export const HudControls = memo(function HudControls({ onInteraction, onOpenSett
       <HudButton icon="screen-rotation" {...getSwitchProps('rotate180')} />
       <HudButton icon="weather-night" {...getSwitchProps('nightDim')} />
       <HudButton
+        isRepeatable
         icon="minus"
         label={t('hud.controls.limit')}
         aria-label={t('hud.controls.lowerLimit')}
@@ -55,6 +54,7 @@ export const HudControls = memo(function HudControls({ onInteraction, onOpenSett
         {settings.speedLimit}
       </AppText>
       <HudButton
+        isRepeatable
         icon="plus"
         label={t('hud.controls.limit')}
         aria-label={t('hud.controls.raiseLimit')}
@@ -65,7 +65,7 @@ export const HudControls = memo(function HudControls({ onInteraction, onOpenSett
         label={t('hud.controls.record')}
         isOn={isRecording}
         disabled={!canStop}
-        onPress={toggleDashcam}
+        onPress={() => runControl(toggleRecording())}
       />
       <HudButton icon="tune-variant" label={t('common.tabs.settings')} onPress={onOpenSettings} />
       <HudButton

@@ -44,7 +44,6 @@ export function ConnectScreen({ navigation }) {
     <ScreenLayout title={t('obd.connect.title')} footer={<ConnectButtons onConnect={connect} />}>
       <LinkPanel />
       {!isConnecting && !isConnected && <DeviceList onConnect={connect} />}
-      {/* These rows would take the place of the adapter's, and receive a double tap on it. */}
       {!isConnecting && (isConnected || hasScan) && (
         <Section title={t('obd.connect.withAdapter')}>
           {renderLink('FaultCodes', 'scan', 'engine-outline')}

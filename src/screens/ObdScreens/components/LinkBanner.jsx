@@ -32,14 +32,11 @@ export function LinkBanner() {
         title={t(`obd.connect.steps.${connectStep}`)}
         style={styles.banner}
         trailing={
-          // The first step is left without Cancel, which a double tap on Retry would press.
-          connectStep !== 'connecting' && (
-            <ActionButton
-              kind="secondary"
-              label={t('common.cancel')}
-              onPress={() => dispatch(disconnectAdapter())}
-            />
-          )
+          <ActionButton
+            kind="secondary"
+            label={t('common.cancel')}
+            onPress={() => dispatch(disconnectAdapter())}
+          />
         }
       />
     )

@@ -28,13 +28,14 @@ export function MakeDialog({ initialMake, onConfirm, onCancel }) {
         maxLength={MAX_MAKE_LENGTH}
         label={t('obd.vehicle.make')}
         hint={formatDefinitionSet(t, make)}
-        value={make}
+        // Uncontrolled: a portal passes props on a render late, which makes the caret jump.
+        defaultValue={initialMake}
         onChangeText={setMake}
         onSubmitEditing={() => onConfirm(make)}
       />
       <Suggestions
         options={suggestMakes(make).map(name => ({ value: name, label: name }))}
-        onSelect={setMake}
+        onSelect={onConfirm}
       />
     </AppDialog>
   )

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -19,13 +19,10 @@ function formatVehicleHint(t, vehicle, vin) {
 export function VehicleDialog({ choice, vin, onChoose, ...dialogProps }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const isFocused = useIsFocused()
   const vehicles = useSelector(selectVehicles)
   const [isAskingMake, setIsAskingMake] = useState(false)
   const otherCarMake = choice && !choice.vehicleId ? choice.make : ''
 
-  // The dialog waits behind the vehicle form, and then offers the new vehicle.
-  if (!isFocused) return null
   if (isAskingMake) {
     return (
       <MakeDialog

@@ -6,7 +6,6 @@ import { useStyles } from '../../../../styles/useStyles'
 import { ActionButton, ListRow, Panel } from '../../../../ui'
 import { useAsyncAction } from '../../../hooks/useAsyncAction'
 import { LOCK_APPEARANCES } from '../../clipAppearance'
-import { useSingleTap } from '../../../hooks/useSingleTap'
 
 const UNLOCKED_APPEARANCE = { icon: 'lock-open-variant-outline', tone: 'muted' }
 
@@ -17,7 +16,6 @@ export function LockPanel({ clip }) {
   const [toggleLock] = useAsyncAction(() =>
     dispatch(clip.locked ? unlockClip(clip) : lockClip(clip))
   )
-  const handlePress = useSingleTap(toggleLock)
   const { icon, tone } = clip.locked ? LOCK_APPEARANCES[clip.lockReason] : UNLOCKED_APPEARANCE
 
   return (
@@ -35,7 +33,7 @@ export function LockPanel({ clip }) {
         kind="secondary"
         label={t(clip.locked ? 'dashcam.clip.unlock' : 'dashcam.clip.lock')}
         disabled={clip.state === 'missing'}
-        onPress={handlePress}
+        onPress={toggleLock}
       />
     </Panel>
   )

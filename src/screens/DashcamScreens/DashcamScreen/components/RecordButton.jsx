@@ -3,13 +3,11 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectRecorderStatus, toggleRecording } from '../../../../store/dashcam'
 import { ActionButton } from '../../../../ui'
-import { useSingleTap } from '../../../hooks/useSingleTap'
 
 export function RecordButton() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const status = useSelector(selectRecorderStatus)
-  const handlePress = useSingleTap(() => dispatch(toggleRecording()))
   const isStartButton = status === 'stopped' || status === 'starting'
 
   return (
@@ -18,7 +16,7 @@ export function RecordButton() {
       icon={isStartButton ? 'record-circle-outline' : 'stop'}
       label={t(isStartButton ? 'dashcam.start' : 'dashcam.stop')}
       isBusy={status === 'starting' || status === 'stopping'}
-      onPress={handlePress}
+      onPress={() => dispatch(toggleRecording())}
     />
   )
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
@@ -8,11 +7,9 @@ import { AppDialog } from '../../../../ui'
 export function MapConsentDialog() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  // Trip Detail stays mounted under the HUD, where regaining the network must not raise a dialog.
-  const isFocused = useIsFocused()
   return (
     <AppDialog
-      isVisible={isFocused}
+      isVisible
       title={t('trips.mapConsent.title')}
       message={t('trips.mapConsent.message')}
       cancelLabel={t('trips.mapConsent.decline')}
