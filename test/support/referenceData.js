@@ -3,16 +3,12 @@ import path from 'node:path'
 
 const REFERENCE_DIRECTORY = path.resolve(__dirname, '../../../shared')
 
-export function getReferencePath(relativePath) {
-  return path.join(REFERENCE_DIRECTORY, relativePath)
-}
-
 /**
  * Declares a suite over a third-party reference file that is kept outside the repository.
  * `defineTests` receives the file's text. Without the file, one skipped test names what is missing.
  */
 export function describeWithReferenceFile(title, relativePath, defineTests) {
-  const filePath = getReferencePath(relativePath)
+  const filePath = path.join(REFERENCE_DIRECTORY, relativePath)
   describe(`${title}`, () => {
     if (fs.existsSync(filePath)) {
       defineTests(fs.readFileSync(filePath, 'utf8'))

@@ -126,6 +126,19 @@ describe('obd scan', () => {
     })
   })
 
+  it('keeps the codes in remaining when the link drops before the rescan', async () => {
+    server.on('connection', socket =>
+      socket.prependListener(
+        'data',
+        () => controls.getCommands().includes('04') && socket.destroy()
+      )
+    )
+    expect(await runForJson(...scanArguments, '--clear')).toMatchObject({
+      cleared: true,
+      remaining: { length: 5 }
+    })
+  })
+
   it('reports a refused clear', async () => {
     controls.setAdapterFault('refusesToClear')
     expect(await runForJson(...scanArguments, '--clear')).toMatchObject({

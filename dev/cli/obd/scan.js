@@ -36,24 +36,20 @@ async function scanWithoutClearing(session, make) {
   return { ...scan, codes, cleared: false, remaining: codes }
 }
 
-/** Without a complete rescan, a code is taken to remain unless the modules reported erasing it. */
-function listRemainingCodes(scanBefore, scanAfter, isCleared) {
+/** Only a complete rescan shows that a code has gone. */
+function listRemainingCodes(scanBefore, scanAfter) {
   if (scanAfter?.isComplete) return scanAfter.codes
-  const unerasedCodes = scanBefore.codes.filter(
-    ({ status }) => !isCleared || status === 'permanent'
-  )
-  return [...(scanAfter?.codes ?? []), ...unerasedCodes]
+  return [...(scanAfter?.codes ?? []), ...scanBefore.codes]
 }
 
 async function scanAndClear(session, make) {
   const { scanBefore, scanAfter, ...verdict } = await clearCodes(session, { confirmDataLoss })
   const scan = scanBefore ?? (await scanVehicle(session))
-  const isCleared = verdict.outcome === 'cleared'
   return {
     ...scan,
     codes: await describeCodes(scan.codes, make),
-    cleared: isCleared,
-    remaining: await describeCodes(listRemainingCodes(scan, scanAfter, isCleared), make),
+    cleared: verdict.outcome === 'cleared',
+    remaining: await describeCodes(listRemainingCodes(scan, scanAfter), make),
     clearing: { ...verdict, rescanIncompleteReasons: scanAfter?.incompleteReasons ?? null }
   }
 }
