@@ -117,8 +117,30 @@ describeOnPlatform('ios', 'location adapter', () => {
     const { location } = createAdapterSubject()
     await location.requestAccess()
     geolocationFake.setIosStatus('notDetermined')
-    await location.requestAccess()
+    await startWatch(location)
     expect(geolocationFake.getIosPromptCount()).toBe(2)
+  })
+
+  it('gives fixes once Location Services is on, if it was off at the first request', async () => {
+    const { location } = createAdapterSubject()
+    const onFix = jest.fn()
+    geolocationFake.setLocationEnabled(false)
+    await location.requestAccess()
+    geolocationFake.setLocationEnabled(true)
+    await location.checkAccess()
+    location.watch({ onFix, onAccessChange: jest.fn() })
+    await flushPromises()
+    geolocationFake.emitFix(FIX)
+    expect(onFix).toHaveBeenCalledTimes(1)
+  })
+
+  it('reports a refusal of the prompt that a watch raised', async () => {
+    const { location } = createAdapterSubject()
+    await location.requestAccess()
+    geolocationFake.setIosStatus('notDetermined')
+    geolocationFake.setIosPromptAnswer('denied')
+    const { onAccessChange } = await startWatch(location)
+    expect(onAccessChange).toHaveBeenLastCalledWith('denied')
   })
 
   it.each(['denied', 'restricted'])(
@@ -146,6 +168,14 @@ describeOnPlatform('ios', 'location adapter', () => {
   it('reports approximate access while every fix is kilometres wide', async () => {
     const { location } = createAdapterSubject()
     await startWatch(location)
+    geolocationFake.emitFix({ ...FIX, accuracyM: 5000 })
+    expect(await location.checkAccess()).toBe('approximate')
+  })
+
+  it('does not take the negative accuracy of an invalid fix for precise access', async () => {
+    const { location } = createAdapterSubject()
+    await startWatch(location)
+    geolocationFake.emitFix({ ...FIX, accuracyM: -1 })
     geolocationFake.emitFix({ ...FIX, accuracyM: 5000 })
     expect(await location.checkAccess()).toBe('approximate')
   })

@@ -23,7 +23,10 @@ function requestAuthorization() {
   })
 }
 
-/** A position request fails at once without authorization. It would end a running watch. */
+/**
+ * A position request fails at once after a denial. It cannot tell an undetermined status from a
+ * grant, and it would end a running watch.
+ */
 function probeAuthorization() {
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
@@ -34,7 +37,7 @@ function probeAuthorization() {
   })
 }
 
-/** iOS marks unknown values as negative. A negative accuracy, an invalid fix, is passed on. */
+/** iOS marks unknown values as negative. */
 function convertPosition({ timestamp, coords }) {
   return {
     timeMs: timestamp,
@@ -66,11 +69,9 @@ export function createIosLocation() {
     checkAccess,
 
     async requestAccess() {
-      // It is requested every time, because "Allow Once" expires. The watch observes a late answer.
-      const authorization = requestAuthorization()
       if (hasLibraryStarted) return checkAccess()
       hasLibraryStarted = true
-      return distinguishOff(await authorization)
+      return distinguishOff(await requestAuthorization())
     },
 
     watch({ onFix, onAccessChange }) {
@@ -78,6 +79,8 @@ export function createIosLocation() {
       watchAccess = 'granted'
 
       function handlePosition(position) {
+        // A negative accuracy marks an invalid fix.
+        if (position.coords.accuracy < 0) return
         // A cell-tower fix is as coarse, so only a watch that has had no better one is approximate.
         hasPreciseFix ||= position.coords.accuracy < MIN_APPROXIMATE_ACCURACY_M
         watchAccess = hasPreciseFix ? 'granted' : 'approximate'
@@ -91,6 +94,9 @@ export function createIosLocation() {
         onAccessChange(await distinguishOff('denied'))
       }
 
+      // Prompts if the status is undetermined: after "Allow Once" or "Ask Next Time", or if Location
+      // Services was off at the first request. The watch observes the answer.
+      requestAuthorization()
       const stopWatch = watchPosition(handlePosition, handleError)
       return () => {
         watchAccess = null
