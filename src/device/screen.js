@@ -8,11 +8,16 @@ const LANDSCAPE_ORIENTATIONS = {
   'LANDSCAPE-RIGHT': 'landscapeTopRight'
 }
 
+// From iOS 16 the interface rotates after the library has checked it, so a half turn emits only the
+// device's event. The rotation takes less than this.
+const ROTATION_DELAY_MS = 1000
+
 // The library's events are only a signal to read the orientation: after lockToLandscape, Android
 // emits LANDSCAPE-LEFT whichever side it turns to, and iOS emits nothing.
 function subscribeToOrientation(listener) {
   let isSubscribed = true
   let lastOrientation = null
+  let timerId
 
   function readOrientation() {
     Orientation.getOrientation(libraryOrientation => {
@@ -23,13 +28,21 @@ function subscribeToOrientation(listener) {
     })
   }
 
+  function readOrientationAfterRotation() {
+    clearTimeout(timerId)
+    timerId = setTimeout(readOrientation, ROTATION_DELAY_MS)
+  }
+
   Orientation.addOrientationListener(readOrientation)
+  Orientation.addDeviceOrientationListener(readOrientationAfterRotation)
   const dimensionsSubscription = Dimensions.addEventListener('change', readOrientation)
   readOrientation()
 
   return () => {
     isSubscribed = false
+    clearTimeout(timerId)
     Orientation.removeOrientationListener(readOrientation)
+    Orientation.removeDeviceOrientationListener(readOrientationAfterRotation)
     dimensionsSubscription.remove()
   }
 }

@@ -26,7 +26,11 @@ describe('screen stand-in', () => {
 })
 
 describeOnEachPlatform('screen adapter', () => {
-  beforeEach(() => orientationFake.reset())
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['setImmediate'] })
+    orientationFake.reset()
+  })
+  afterEach(() => jest.useRealTimers())
 
   declareScreenContract(() => ({
     screen: createScreen(),
@@ -36,7 +40,10 @@ describeOnEachPlatform('screen adapter', () => {
         areSystemBarsHidden: systemBarsFake.isHidden
       }),
       getListenerCount: orientationFake.getListenerCount,
-      turnTopToRight: () => orientationFake.holdLandscape('LANDSCAPE-RIGHT')
+      turnTopToRight() {
+        orientationFake.holdLandscape('LANDSCAPE-RIGHT')
+        jest.runOnlyPendingTimers()
+      }
     }
   }))
 
@@ -55,6 +62,13 @@ describeOnEachPlatform('screen adapter', () => {
     screen.lockLandscape()
     await flushPromises()
     expect(listener.mock.calls.flat()).toEqual(['portrait', 'landscapeTopRight'])
+  })
+
+  it('leaves no timer after an unsubscribe during a rotation', () => {
+    const unsubscribe = createScreen().subscribeToOrientation(jest.fn())
+    orientationFake.holdLandscape('LANDSCAPE-RIGHT')
+    unsubscribe()
+    expect(jest.getTimerCount()).toBe(0)
   })
 
   it('drops a reading that arrives after unsubscribe', async () => {
