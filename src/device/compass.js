@@ -14,6 +14,9 @@ function getWorldAxes({ qw, qx, qy, qz }) {
   }
 }
 
+/** On iOS the library reports a Core Motion error as a sample of zeros. */
+const isZeroQuaternion = ({ qw, qx, qy, qz }) => Math.hypot(qw, qx, qy, qz) === 0
+
 export function createCompass() {
   return {
     watch: onAttitude =>
@@ -21,6 +24,7 @@ export function createCompass() {
         sensorType: SensorTypes.orientation,
         intervalMs: SAMPLE_INTERVAL_MS,
         onSample(quaternion) {
+          if (isZeroQuaternion(quaternion)) return
           const worldAxes = getWorldAxes(quaternion)
           const north = Platform.OS === 'android' ? worldAxes.y : worldAxes.x
           onAttitude({ up: worldAxes.z, north })

@@ -4,7 +4,7 @@ import { createClockStandIn } from '../../dev/standIns/clock'
 import { createCompassStandIn } from '../../dev/standIns/compass'
 import { createScreenStandIn } from '../../dev/standIns/screen'
 import { declareCompassContract } from '../../test/device/contracts/compass'
-import { describeOnEachPlatform } from '../../test/device/contracts/platforms'
+import { describeOnEachPlatform, describeOnPlatform } from '../../test/device/contracts/platforms'
 import { sensorsFake } from '../../test/device/fakes/sensors'
 import { flushPromises } from '../../test/device/flushPromises'
 import { convertToRadians } from '../tools/geo'
@@ -43,5 +43,16 @@ describeOnEachPlatform('compass adapter', () => {
     }
     const isRunning = () => sensorsFake.isRunning('orientation')
     return { compass: createCompass(), sampleHeading, isRunning }
+  })
+})
+
+describeOnPlatform('ios', 'compass adapter', () => {
+  it('reports no attitude for a sensor error', async () => {
+    const onAttitude = jest.fn()
+    sensorsFake.reset()
+    createCompass().watch(onAttitude)
+    await flushPromises()
+    sensorsFake.emitOrientationError()
+    expect(onAttitude).not.toHaveBeenCalled()
   })
 })

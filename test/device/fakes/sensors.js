@@ -58,6 +58,8 @@ export const sensorsFake = {
   /** Android: m/s², z = +9.81 face up. iOS: g, z = -1 face up. Orientation: `{ qw, qx, qy, qz }`. */
   emitSample: (sensorType, sample) =>
     sensors[sensorType].observer?.next({ timestamp: Date.now(), ...sample }),
+  /** The iOS handler ignores its error, and reads every value of the missing sample as 0. */
+  emitOrientationError: () => sensorsFake.emitSample('orientation', { qw: 0, qx: 0, qy: 0, qz: 0 }),
   isRunning: sensorType => sensors[sensorType].observer !== null,
   getIntervalMs: sensorType => sensors[sensorType].activeIntervalMs
 }
