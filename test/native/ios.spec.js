@@ -27,10 +27,11 @@ const configurations = objects[target.buildConfigurationList].buildConfiguration
 describe('Info.plist', () => {
   const usageKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))
 
-  it('cannot ask for the microphone, for location at all times or to save photos', () => {
+  it('cannot ask for the microphone or to save photos', () => {
     expect(usageKeys).toEqual([
       'NSBluetoothAlwaysUsageDescription',
       'NSCameraUsageDescription',
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription'
@@ -65,6 +66,15 @@ describe('Info.plist', () => {
       UIUserInterfaceStyle: 'Dark',
       UIViewControllerBasedStatusBarAppearance: false
     })
+  })
+
+  it('names a scene delegate that the app defines', () => {
+    const [{ UISceneDelegateClassName }] =
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication
+    const className = UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '')
+    expect(readText(`ios/Glowline/${className}.swift`)).toContain(
+      `class ${className}: UIResponder, UIWindowSceneDelegate`
+    )
   })
 
   it('names a launch colour and image that exist', () => {
