@@ -9,6 +9,9 @@ export function createSql({ files }) {
     async open() {
       await files.ensureDirectory(DIRECTORY)
       const database = open({ name: FILE_NAME, location: files.getPath(DIRECTORY, '') })
+      // Android 12 and earlier give SQLite no temporary directory, so a statement whose journal
+      // exceeds 64 KB, such as deleting a vehicle with many trips, would fail with an I/O error.
+      await database.execute('PRAGMA temp_store = MEMORY')
       return {
         execute: async (sql, params) => (await database.execute(sql, params)).rows,
         close: async () => database.close()
