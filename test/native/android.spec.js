@@ -141,6 +141,12 @@ describe('Android components', () => {
     )
   })
 
+  it('keeps the activity, and so the camera, when Back leaves the app', () => {
+    expect(readText(`${SOURCES}/MainActivity.kt`)).toMatch(
+      /override fun invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack\(true\)\s+\}/
+    )
+  })
+
   it.each([
     ['MainActivity', `getMainComponentName(): String = "${appName}"`],
     ['MainActivity', 'fragmentFactory = RNScreensFragmentFactory()'],
