@@ -3,7 +3,7 @@ import path from 'node:path'
 
 import { name as appName } from '../../app.json'
 import { APP_MANIFEST_PATH, readPermissions } from './androidManifest'
-import { getProjectPath, hasFile, readText, readXml } from './projectFiles'
+import { getProjectPath, hasFile, readJson, readText, readXml } from './projectFiles'
 
 const RESOURCES = 'android/app/src/main/res'
 const SOURCES = 'android/app/src/main/java/app/glowline'
@@ -195,6 +195,12 @@ describe('Android build', () => {
 
   it.each(['storePassword', 'keyAlias', 'keyPassword'])('reads %s from the environment', name => {
     expect(appGradle).toContain(`${name} = System.getenv(`)
+  })
+
+  it('patches the system partition out of the free space', () => {
+    const { version } = readJson('node_modules/react-native-device-info/package.json')
+    const patch = readText(`patches/react-native-device-info+${version}.patch`)
+    expect(patch).toMatch(/^- +return rootFree \+ dataFree;\n\+ +return dataFree;$/m)
   })
 
   it('names only existing paths outside android/', () => {
