@@ -8,6 +8,7 @@ import { PermissionsAndroid, Platform } from 'react-native'
 import { CodedError } from '../tools/codedError'
 import { createEmitter } from '../tools/emitter'
 import { createSerialQueue } from '../tools/serialQueue'
+import { enqueuePermissionRequest } from './permissionQueue'
 
 // Notifee has one service. Posting the same notification id again updates its text and types.
 const NOTIFICATION_ID = 'recording'
@@ -106,7 +107,9 @@ function createForegroundService() {
     if (hasRequestedPermission || Platform.Version < NOTIFICATION_PERMISSION_API_LEVEL) return
     hasRequestedPermission = true
     if (await PermissionsAndroid.check(POST_NOTIFICATIONS)) return
-    const result = await PermissionsAndroid.request(POST_NOTIFICATIONS)
+    const result = await enqueuePermissionRequest(() =>
+      PermissionsAndroid.request(POST_NOTIFICATIONS)
+    )
     if (result !== PermissionsAndroid.RESULTS.GRANTED) return
     await enqueue(() => currentRequest && startService(currentRequest))
   }

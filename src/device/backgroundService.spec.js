@@ -8,6 +8,7 @@ import {
 import { describeOnPlatform, setPlatform } from '../../test/device/contracts/platforms'
 import { installAppStateFake } from '../../test/device/fakes/appState'
 import { notifeeFake } from '../../test/device/fakes/notifee'
+import { permissionPromptFake } from '../../test/device/fakes/permissionPrompt'
 import { installPermissionsAndroidFake } from '../../test/device/fakes/permissionsAndroid'
 import { flushPromises } from '../../test/device/flushPromises'
 import { createBackgroundService } from './backgroundService'
@@ -46,7 +47,11 @@ describeOnPlatform('android', 'backgroundService adapter', () => {
     permissions.setGranted(CAMERA, true)
     backgroundService = createBackgroundService()
   })
-  afterEach(flushPromises)
+
+  afterEach(async () => {
+    permissionPromptFake.answerPrompt()
+    await flushPromises()
+  })
 
   declareBackgroundServiceContract(() => ({ backgroundService, controls: notifeeFake }))
 
@@ -100,7 +105,7 @@ describeOnPlatform('android', 'backgroundService adapter', () => {
   })
 
   it('runs while the notification prompt is unanswered', async () => {
-    PermissionsAndroid.request = () => new Promise(() => {})
+    permissionPromptFake.keepNextPromptOpen()
     await showService('camera')
     expect(notifeeFake.getService().types).toEqual(['camera'])
   })
@@ -111,11 +116,10 @@ describeOnPlatform('android', 'backgroundService adapter', () => {
   })
 
   it('does not restart a stopped service when notifications are permitted', async () => {
-    let answerPrompt
-    PermissionsAndroid.request = () => new Promise(resolve => (answerPrompt = resolve))
+    permissionPromptFake.keepNextPromptOpen()
     await showService('camera')
     await backgroundService.stop()
-    answerPrompt('granted')
+    permissionPromptFake.answerPrompt()
     await flushPromises()
     expect(notifeeFake.getService()).toBeNull()
   })

@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js'
 import { PermissionsAndroid, Platform } from 'react-native'
 import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx'
 import { CodedError } from '../tools/codedError'
+import { enqueuePermissionRequest } from './permissionQueue'
 
 const CONNECT_TIMEOUT_MS = 10000
 const ANDROID_12_API_LEVEL = 31
@@ -26,7 +27,9 @@ async function requestAndroidPermissions() {
     Platform.Version >= ANDROID_12_API_LEVEL
       ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
       : [ACCESS_FINE_LOCATION]
-  const results = await PermissionsAndroid.requestMultiple(permissions)
+  const results = await enqueuePermissionRequest(() =>
+    PermissionsAndroid.requestMultiple(permissions)
+  )
   if (permissions.some(permission => results[permission] !== PermissionsAndroid.RESULTS.GRANTED)) {
     throw new CodedError('permissionDenied', `Not all of ${permissions.join(', ')} are granted`)
   }

@@ -4,6 +4,7 @@ import { VisionCamera } from 'react-native-vision-camera'
 import { createEmitter } from '../tools/emitter'
 import { createUnavailableError } from './cameraRecording'
 import { createCaptureSession } from './captureSession'
+import { enqueuePermissionRequest } from './permissionQueue'
 import { readVideoDuration } from './readVideoDuration'
 
 const BITS_PER_SECOND = 5e6
@@ -33,7 +34,8 @@ export function createCamera() {
 
     // The request rejects on Android when there is no activity to show the prompt.
     requestAccess: async () =>
-      hasAccess() || VisionCamera.requestCameraPermission().catch(() => false),
+      hasAccess() ||
+      enqueuePermissionRequest(() => VisionCamera.requestCameraPermission()).catch(() => false),
 
     async open({ hasPreview }) {
       try {

@@ -1,5 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native'
 
+import { permissionPromptFake, showPermissionPrompt } from './permissionPrompt'
+
 const { GRANTED, DENIED, NEVER_ASK_AGAIN } = PermissionsAndroid.RESULTS
 const { BLUETOOTH_CONNECT, BLUETOOTH_SCAN, POST_NOTIFICATIONS } = PermissionsAndroid.PERMISSIONS
 
@@ -18,6 +20,7 @@ export function installPermissionsAndroidFake() {
   const results = new Map()
   const answers = new Map()
   const promptedPermissions = []
+  permissionPromptFake.reset()
 
   function assertAndroid() {
     if (Platform.OS !== 'android') throw new Error(`PermissionsAndroid used on ${Platform.OS}`)
@@ -37,9 +40,16 @@ export function installPermissionsAndroidFake() {
     assertAndroid()
     return results.get(permission) === GRANTED
   }
-  PermissionsAndroid.request = async permission => requestPermission(permission)
-  PermissionsAndroid.requestMultiple = async permissions =>
-    Object.fromEntries(permissions.map(permission => [permission, requestPermission(permission)]))
+  PermissionsAndroid.request = async permission => {
+    await showPermissionPrompt()
+    return requestPermission(permission)
+  }
+  PermissionsAndroid.requestMultiple = async permissions => {
+    await showPermissionPrompt()
+    return Object.fromEntries(
+      permissions.map(permission => [permission, requestPermission(permission)])
+    )
+  }
 
   return {
     /** Sets the user's answer to later prompts: `granted`, `denied` or `never_ask_again`. */

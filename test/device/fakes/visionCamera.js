@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 import { createEmitter } from '../../../src/tools/emitter'
 import { fsFake } from './fs'
 import { createMovieBytes } from './movieFile'
+import { showPermissionPrompt } from './permissionPrompt'
 
 export const FINALIZATION_MS = 100
 export const CommonResolutions = { HD_16_9: { width: 720, height: 1280 } }
@@ -119,6 +120,7 @@ export const VisionCamera = {
     return isAndroid() && state.permission === 'denied' ? 'not-determined' : state.permission
   },
   async requestCameraPermission() {
+    if (isAndroid()) await showPermissionPrompt()
     if (state.permission === 'not-determined') state.permission = 'authorized'
     return state.permission === 'authorized'
   },
