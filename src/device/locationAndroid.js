@@ -2,6 +2,7 @@ import { PermissionsAndroid } from 'react-native'
 import { getAvailableLocationProviders } from 'react-native-device-info'
 
 import { getGeoidHeightM } from './geoid'
+import { enqueuePermissionRequest } from './permissionQueue'
 import { POSITION_ERROR_CODES, watchPosition } from './watchPosition'
 
 async function readAccess() {
@@ -41,7 +42,9 @@ export function createAndroidLocation() {
 
     async requestAccess() {
       const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } = PermissionsAndroid.PERMISSIONS
-      await PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION])
+      await enqueuePermissionRequest(() =>
+        PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION])
+      )
       return checkAccess()
     },
 

@@ -10,13 +10,22 @@ import { visionCameraFake } from '../../test/device/fakes/visionCamera'
 import { createBackgroundService } from './backgroundService'
 import { createBluetooth } from './bluetooth'
 import { createCamera } from './camera'
+import { createLocation } from './location'
 
 jest.mock('@notifee/react-native', () => require('../../test/device/fakes/notifee'))
+jest.mock('@react-native-community/geolocation', () =>
+  require('../../test/device/fakes/geolocation')
+)
+jest.mock(
+  'react-native-device-info',
+  () => require('../../test/device/fakes/geolocation').deviceInfoLocationFunctions
+)
 jest.mock('react-native-ble-plx', () => require('../../test/device/fakes/blePlx'))
 jest.mock('react-native-fs', () => require('../../test/device/fakes/fs'))
 jest.mock('react-native-vision-camera', () => require('../../test/device/fakes/visionCamera'))
 
-const { ACCESS_COARSE_LOCATION, BLUETOOTH_SCAN } = PermissionsAndroid.PERMISSIONS
+const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, BLUETOOTH_SCAN } =
+  PermissionsAndroid.PERMISSIONS
 
 const runPendingPromises = () => jest.advanceTimersByTimeAsync(0)
 
@@ -69,6 +78,13 @@ describeOnPlatform('android', 'permission queue', () => {
     createBluetooth().requestAccess()
     await answerPrompt()
     expect(permissions.isGranted(BLUETOOTH_SCAN)).toBe(true)
+  })
+
+  it('grants location access that is requested under the notification prompt', async () => {
+    await startTripService()
+    createLocation().requestAccess()
+    await answerPrompt()
+    expect(permissions.isGranted(ACCESS_FINE_LOCATION)).toBe(true)
   })
 
   it('delivers the result of a camera prompt under which the service starts', async () => {
