@@ -2,6 +2,8 @@ import { getMedian } from '../benchmarks/support/statistics'
 
 const DEFAULT_INTERVAL_MS = 1000
 const MAX_FIRST_INTERVAL_MS = 30 * 1000
+const COMPARED_INTERVAL_COUNT = 20
+const CACHED_INTERVAL_RATIO = 3
 const MAX_EARLY_INTERVAL_MS = 10 * 60 * 1000
 const MAX_CACHED_FIX_COUNT = 5
 const MAX_GAP_MS = 24 * 60 * 60 * 1000
@@ -35,12 +37,9 @@ function getTimestampStepsMs(fixes) {
   return stepsMs.slice(1)
 }
 
-/** The time between the arrivals of consecutive fixes. */
-function estimateArrivalIntervalsMs(fixes) {
-  const intervalsMs = getTimestampStepsMs(fixes)
-  const plausibleIntervalsMs = intervalsMs.filter(value => value > 0 && value < MAX_GAP_MS)
-  const typicalMs = getMedian(plausibleIntervalsMs) ?? DEFAULT_INTERVAL_MS
-
+/** Replaces each backward step, and the forward step that undoes it, by a plausible interval. */
+function removeBackwardSteps(stepsMs, typicalMs) {
+  const intervalsMs = [...stepsMs]
   for (let index = 0; index < intervalsMs.length; index++) {
     if (intervalsMs[index] >= 0) continue
     const cancellingIndex = findCancellingIndex(intervalsMs, index)
@@ -52,16 +51,23 @@ function estimateArrivalIntervalsMs(fixes) {
       intervalsMs[cancellingIndex] = totalMs - intervalsMs[index]
     }
   }
+  return intervalsMs
+}
 
-  return intervalsMs.map(value => (value < MAX_GAP_MS ? value : typicalMs))
+/** The longest interval after a live first fix. A speed on the second fix suggests a driven gap. */
+function getFirstIntervalLimitMs(fixes, intervalsMs) {
+  if (fixes[1].speedMps > 0) return MAX_FIRST_INTERVAL_MS
+  const longestMs = Math.max(DEFAULT_INTERVAL_MS, ...intervalsMs.slice(1, COMPARED_INTERVAL_COUNT))
+  return Math.min(MAX_FIRST_INTERVAL_MS, CACHED_INTERVAL_RATIO * longestMs)
 }
 
 /** The number of fixes at the start that are too old to belong to the recording. */
-function countCachedFixes(intervalsMs) {
+function countCachedFixes(fixes, intervalsMs) {
   const lastCachedIndex = intervalsMs
     .slice(0, MAX_CACHED_FIX_COUNT)
     .findLastIndex((intervalMs, index) => {
-      const limitMs = index === 0 ? MAX_FIRST_INTERVAL_MS : MAX_EARLY_INTERVAL_MS
+      const limitMs =
+        index === 0 ? getFirstIntervalLimitMs(fixes, intervalsMs) : MAX_EARLY_INTERVAL_MS
       return intervalMs > limitMs && intervalMs > 2 * intervalsMs[index + 1]
     })
   return lastCachedIndex + 1
@@ -73,11 +79,14 @@ function countCachedFixes(intervalsMs) {
  * axis. Wrong timestamps stay as wrong as they were.
  */
 export function scheduleFixes(fixes) {
-  const intervalsMs = estimateArrivalIntervalsMs(fixes)
-  const firstLiveIndex = countCachedFixes(intervalsMs)
+  const stepsMs = getTimestampStepsMs(fixes)
+  const plausibleStepsMs = stepsMs.filter(stepMs => stepMs > 0 && stepMs < MAX_GAP_MS)
+  const typicalMs = getMedian(plausibleStepsMs) ?? DEFAULT_INTERVAL_MS
+  const intervalsMs = removeBackwardSteps(stepsMs, typicalMs)
+  const firstLiveIndex = countCachedFixes(fixes, intervalsMs)
   const arrivalsMs = [0]
   for (const intervalMs of intervalsMs.fill(0, 0, firstLiveIndex)) {
-    arrivalsMs.push(arrivalsMs.at(-1) + intervalMs)
+    arrivalsMs.push(arrivalsMs.at(-1) + (intervalMs < MAX_GAP_MS ? intervalMs : typicalMs))
   }
   return fixes.map((fix, index) => ({
     ...fix,
