@@ -61,6 +61,46 @@ it('rejects a jump that comes with a matching speed', () => {
   })
 })
 
+it('rejects a wrong first fix whose own speed would explain the jump', () => {
+  const fixes = recordDrive([{ durationS: 60, speedKmh: 20 }], { intervalMs: 5000 }).slice(1)
+  const wrongFix = { ...fixes[0], ...getDestination(fixes[0], 70, 150), timeMs: 0, speedMps: 30 }
+  const { distanceM, maxSpeedMps } = trackFixes(fixes)
+  expect(trackFixes([wrongFix, ...fixes])).toMatchObject({ distanceM, maxSpeedMps })
+})
+
+describe('the top speed', () => {
+  const fixes = recordDrive([{ durationS: 60, speedKmh: 36 }], { start: { courseDeg: 0 } })
+
+  it('ignores a spike on a fix that lies a few metres ahead', () => {
+    const spikeFix = { ...fixes[30], ...getDestination(fixes[30], 0, 4), speedMps: 18 }
+    expect(trackFixes(fixes.with(30, spikeFix)).maxSpeedMps).toBe(10)
+  })
+
+  it('stays 0 when a stationary receiver reports one driving speed', () => {
+    const parkedFixes = recordDrive([{ durationS: 60, speedKmh: 0 }])
+    parkedFixes[30].speedMps = 2.9
+    expect(trackFixes(parkedFixes).maxSpeedMps).toBe(0)
+  })
+
+  it('keeps a brief peak between fixes that are 10 s apart', () => {
+    const sparseFixes = fixes.filter((fix, index) => index % 10 === 0)
+    const peakFix = { ...sparseFixes[3], speedMps: 14 }
+    expect(trackFixes(sparseFixes.with(3, peakFix)).maxSpeedMps).toBe(14)
+  })
+})
+
+it('shows no spike that only position noise over 100 ms supports', () => {
+  const fixes = recordDrive([{ durationS: 30, speedKmh: 36 }], { start: { courseDeg: 0 } })
+  const lastFix = fixes.at(-1)
+  const spikeFix = {
+    ...lastFix,
+    ...getDestination(lastFix, 0, 3),
+    timeMs: lastFix.timeMs + 100,
+    speedMps: 40
+  }
+  expect(trackFixes([...fixes, spikeFix]).readings.at(-1)).toBeNull()
+})
+
 it('adds no distance for a reflection that moves one fix by 25 m', () => {
   const fixes = recordDrive([{ durationS: 60, speedKmh: 20 }], { start: { courseDeg: 0 } })
   const reflectedFix = { ...fixes[30], ...getDestination(fixes[30], 90, 25) }

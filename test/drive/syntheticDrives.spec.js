@@ -102,6 +102,17 @@ it('measures a log with one fix a minute and no speeds from its second fix', () 
   expect(trackFixes(fixes.map(SPEED_REPORTS['always -1'])).distanceM).toBeCloseTo(540 * 20, 0)
 })
 
+it('measures a recording of two fixes', () => {
+  const fixes = recordDrive([{ durationS: 30, speedKmh: 36 }]).slice(-2)
+  expect(trackFixes(fixes)).toMatchObject({ distanceM: expect.closeTo(10), movingS: 1 })
+})
+
+it('measures a spiral ramp, which has no straight stretch', () => {
+  const legs = [{ durationS: 120, speedKmh: 18, turnDeg: 3600 }]
+  // The chords of 60° arcs are 4.5% shorter than the arcs.
+  expect(getDistanceError(recordDrive(legs, { intervalMs: 2000 }))).toBeLessThan(0.05)
+})
+
 it('shows every speed of an emergency stop unchanged', () => {
   const fixes = recordDrive([
     { durationS: 20, speedKmh: 180, accelerationMps2: 8 },

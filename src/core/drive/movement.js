@@ -1,6 +1,6 @@
 import { getBearingDeg, getDistanceM } from '../../tools/geo'
 import { getAccuracyM, getIntervalS, getSegmentSpeedMps, shiftPosition } from './fix'
-import { MIN_MOVING_SPEED_MPS } from './thresholds'
+import { MIN_DRIVING_SPEED_MPS, MIN_MOVING_SPEED_MPS } from './thresholds'
 
 // Displacement over path length. A quarter circle has 0.9, and drift has far less.
 const MIN_STRAIGHTNESS = 0.8
@@ -44,12 +44,20 @@ export function reanchorMovement(movement, position) {
   return { ...movement, position, earlierPositions: [], run }
 }
 
+/** A stationary receiver drifts and reports stray speeds, but not both at a driving speed. */
+function isDrivenSegment(from, to) {
+  const speedsMps = [from.speedMps, to.speedMps, getSegmentSpeedMps(from, to)]
+  return speedsMps.every(speedMps => speedMps >= MIN_DRIVING_SPEED_MPS)
+}
+
 function advanceRun(movement, position) {
   const { run, position: previous, earlierPositions } = movement
   if (getSegmentSpeedMps(previous, position) < MIN_MOVING_SPEED_MPS) return startRun(position)
 
   const segmentM = getDistanceM(previous, position)
   const pathM = run.pathM + segmentM
+  if (isDrivenSegment(previous, position)) return { ...run, pathM, isSustained: true }
+
   const driftRadiusM = getDriftRadiusM(movement)
   if (run.isSustained) {
     const beforePrevious = earlierPositions.at(-1) ?? previous

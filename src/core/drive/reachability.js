@@ -20,7 +20,9 @@ function getMaxTravelM({ fix: origin, previousFix, isFirstPosition }, fix) {
   const intervalS = getIntervalS(origin, fix)
   const isOriginSupported = previousFix !== null
   const arrivalSpeedMps = isOriginSupported ? getSegmentSpeedMps(previousFix, origin) : 0
-  const speedMps = Math.max(origin.speedMps ?? 0, fix.speedMps ?? 0, arrivalSpeedMps)
+  // A cached first fix also has the speed of an earlier drive, which must not extend its reach.
+  const originSpeedMps = isFirstPosition && fix.speedMps > 0 ? 0 : origin.speedMps
+  const speedMps = Math.max(originSpeedMps ?? 0, fix.speedMps ?? 0, arrivalSpeedMps)
 
   const isPossiblyCached = isFirstPosition && intervalS > MAX_FIRST_INTERVAL_S
   // Android reports an unknown speed as 0, so the car may be travelling at any speed.

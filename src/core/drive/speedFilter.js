@@ -1,5 +1,5 @@
 import { getDistanceM } from '../../tools/geo'
-import { getIntervalS } from './fix'
+import { getIntervalS, getSegmentSpeedMps } from './fix'
 import { getDriftRadiusM, SPEED_WINDOW_SEGMENT_COUNT } from './movement'
 import { MAX_BRAKING_MPS2, MAX_REGULAR_INTERVAL_S, MIN_DRIVING_SPEED_MPS } from './thresholds'
 
@@ -8,9 +8,10 @@ const ORDINARY_ACCELERATION_MPS2 = 4
 const SPEED_NOISE_MPS = 1
 const CONTRADICTION_RATIO = 1.25
 const CONTRADICTION_MARGIN_MPS = 6
-// Under constant acceleration the share is one half. Receivers' positions lag, hence the margin.
-const MIN_CORROBORATING_SHARE = 0.35
 const CREEP_RADIUS_FACTOR = 4
+
+/** Under constant acceleration the share is one half. Receivers' positions lag, hence the margin. */
+export const MIN_CORROBORATING_SHARE = 0.35
 
 /**
  * - `accepted` is the latest accepted speed: `{ speedMps, elapsedMs, isDerived }`.
@@ -25,10 +26,15 @@ export const INITIAL_SPEED_FILTER = {
   isZeroUnknown: false
 }
 
-/** Whether the mean speed of `segment` reflects a change from `baseMps` to `speedMps`. */
-export function isCorroborated(speedMps, baseMps, segment) {
-  if (!segment) return false
-  return (segment.speedMps - baseMps) / (speedMps - baseMps) >= MIN_CORROBORATING_SHARE
+/** The share of a change from `baseMps` to `speedMps` that the mean speed of `segment` shows. */
+export function getCorroboratingShare(speedMps, baseMps, segment) {
+  return segment ? (segment.speedMps - baseMps) / (speedMps - baseMps) : 0
+}
+
+/** Whether the sample's speed is the one of its displacement, however short the interval. */
+function matchesDisplacement(previousSample, sample) {
+  if (sample.positionStatus !== 'accepted') return false
+  return Math.abs(getSegmentSpeedMps(previousSample, sample) - sample.speedMps) <= SPEED_NOISE_MPS
 }
 
 /** Whether `segment` is too short for a car that ends it at `speedMps`. */
@@ -43,11 +49,13 @@ function isOrdinaryChange(changeMps, intervalS) {
   return Math.abs(changeMps) <= limitMps2 * intervalS + SPEED_NOISE_MPS
 }
 
-function isReportedSpeedCredible(accepted, sample, segment) {
+function isReportedSpeedCredible(accepted, sample, { previousSample, segment }) {
   const { speedMps } = sample
+  if (matchesDisplacement(previousSample, sample)) return true
   if (segment && isContradicted(speedMps, segment)) return false
   if (!accepted || speedMps === accepted.speedMps) return true
-  if (isCorroborated(speedMps, accepted.speedMps, segment)) return true
+  const share = getCorroboratingShare(speedMps, accepted.speedMps, segment)
+  if (share >= MIN_CORROBORATING_SHARE) return true
 
   // Android reports an unknown speed as 0, so a sudden stop needs positions that show it.
   const wasDriving =
@@ -92,10 +100,10 @@ function trackZeroReports({ firstZero, isZeroUnknown }, sample, movement) {
  * Accepts the sample's reported speed if it is credible, or else the speed derived from positions.
  * If neither is, `accepted` keeps its identity.
  *
- * `segment` is `{ speedMps, intervalS }` from the previous accepted position to the sample's, or
- * null. `movement` already includes the sample.
+ * `previousSample` is the latest one whose position was accepted. `segment` is the
+ * `{ speedMps, intervalS }` that the sample adds to `movement`, or null if it adds none.
  */
-export function advanceSpeedFilter(filter, sample, { segment, movement }) {
+export function advanceSpeedFilter(filter, sample, { previousSample, segment, movement }) {
   const zeroReports = trackZeroReports(filter, sample, movement)
   const acceptSpeed = (speedMps, isDerived) => ({
     ...zeroReports,
@@ -104,7 +112,7 @@ export function advanceSpeedFilter(filter, sample, { segment, movement }) {
   })
 
   const isReported = sample.speedMps !== null && !zeroReports.isZeroUnknown
-  if (isReported && isReportedSpeedCredible(filter.accepted, sample, segment)) {
+  if (isReported && isReportedSpeedCredible(filter.accepted, sample, { previousSample, segment })) {
     return acceptSpeed(sample.speedMps, false)
   }
   // One missing speed is bridged by the previous one, which is more precise than a derived speed.

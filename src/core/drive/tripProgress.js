@@ -26,16 +26,19 @@ export const INITIAL_PROGRESS = {
   newPoints: []
 }
 
+function isTooSoon(movement, sample) {
+  return getIntervalS(movement.position, sample) < MIN_SEGMENT_INTERVAL_S
+}
+
 function getNextMovement(movement, sample) {
   if (sample.positionStatus === 'rejected') return movement
   if (!movement) return createMovement(sample)
   if (sample.positionStatus === 'reanchored') return reanchorMovement(movement, sample)
-  const isTooSoon = getIntervalS(movement.position, sample) < MIN_SEGMENT_INTERVAL_S
-  return isTooSoon ? movement : advanceMovement(movement, sample)
+  return isTooSoon(movement, sample) ? movement : advanceMovement(movement, sample)
 }
 
 function getSegment(movement, sample) {
-  if (sample.positionStatus !== 'accepted') return null
+  if (sample.positionStatus !== 'accepted' || isTooSoon(movement, sample)) return null
   return {
     speedMps: getSegmentSpeedMps(movement.position, sample),
     intervalS: getIntervalS(movement.position, sample)
@@ -57,7 +60,11 @@ function createReading(sample, speedMps, movement) {
 function applySpeed(progress, sample, movement) {
   const { elapsedMs } = sample
   const segment = getSegment(progress.movement, sample)
-  const speedFilter = advanceSpeedFilter(progress.speedFilter, sample, { segment, movement })
+  const speedFilter = advanceSpeedFilter(progress.speedFilter, sample, {
+    previousSample: progress.lastAcceptedSample,
+    segment,
+    movement
+  })
   if (speedFilter.accepted === progress.speedFilter.accepted) {
     return { ...progress, speedFilter, reading: null }
   }

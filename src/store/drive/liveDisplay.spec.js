@@ -146,3 +146,12 @@ describe('route of a long drive', () => {
     expect(lengthM / fixes.at(-1).odometerM).toBeGreaterThan(0.95)
   })
 })
+
+it('follows a speed that changes every 100 ms, as when the dev panel slider is dragged', async () => {
+  const { driveAt, getDrive } = await launchTrip()
+  await driveAt(180, 12500)
+  for (const speedKmh of [144, 108, 72, 36, 0]) {
+    await driveAt(speedKmh, 100)
+    expect(getDrive().speedMps).toBeCloseTo(speedKmh / 3.6)
+  }
+})
