@@ -17,12 +17,14 @@ body {
 main {
   flex: 1;
   display: flex;
+  align-items: center;
+  justify-content: center;
+  min-width: 0;
   padding: 16px;
-  overflow: auto;
+  overflow: clip;
 }
 iframe {
   flex: none;
-  margin: auto;
   border: 12px solid #000;
   border-radius: 28px;
   outline: 2px solid #3a4651;

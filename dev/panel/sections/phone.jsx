@@ -45,7 +45,9 @@ export function Section({ device, relaunch }) {
       />
       <ToggleControl label="Disk full" onChange={device.controls.setDiskFull} />
       <div>
-        <button onClick={() => device.system.controls.pressBackButton()}>Android Back</button>
+        <button onClick={() => device.system.controls.pressBackButton()}>
+          Android Back (on the HUD)
+        </button>
         <button onClick={relaunch}>Kill and relaunch</button>
         <button onClick={reinstallApp}>Reinstall</button>
       </div>
