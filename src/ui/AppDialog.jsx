@@ -9,6 +9,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useStyles } from '../styles/useStyles'
 import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
+import { useHiddenBackground } from './DialogBackground'
 import { useSingleTap } from './useSingleTap'
 
 /** Shows Cancel, and a second button if `confirmLabel` is given. The content scrolls. */
@@ -51,6 +52,7 @@ function Dialog({
   const keyboardHeight = useKeyboardState(state => state.height)
   const size = useDialogSize(keyboardHeight)
   const handleDismiss = useSingleTap(onCancel)
+  useHiddenBackground()
 
   return (
     <Portal>

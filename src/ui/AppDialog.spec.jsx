@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { renderApp } from '../../test/support/renderApp'
+import { DialogBackground } from './DialogBackground'
 
 async function coverScreenWithOpenDialog() {
   const app = await renderApp()
@@ -23,4 +24,14 @@ it('returns with its screen', async () => {
   await app.pressButton('Back')
 
   expect(screen.getByText('Which car is this?')).toBeOnTheScreen()
+})
+
+it('hides the screens behind it from TalkBack', async () => {
+  const app = await renderApp()
+  await app.openTab('Settings')
+
+  await app.pressButton('Delete all data')
+
+  const [background] = screen.UNSAFE_getByType(DialogBackground).children
+  expect(background.props.importantForAccessibility).toBe('no-hide-descendants')
 })

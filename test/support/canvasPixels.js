@@ -1,5 +1,7 @@
 import { AlphaType, ColorType } from '@shopify/react-native-skia'
 import { drawOffscreen, makeOffscreenSurface } from '@shopify/react-native-skia/lib/module/headless'
+
+import { RouteCanvas } from '../../src/screens/components/RouteCanvas'
 import Color from 'color'
 
 // The headless renderer draws with CanvasKit, but also imports the native module's installer.
@@ -16,9 +18,9 @@ async function runOutsideActEnvironment(render) {
   }
 }
 
-/** Draws the Skia canvas that is the child of `container`, and counts its pixels of `color`. */
+/** Draws the RouteCanvas inside `container`, and counts its pixels of `color`. */
 export async function countCanvasPixels(container, color) {
-  const { style, children } = container.props.children.props
+  const { style, children } = container.findByType(RouteCanvas).children[0].props
   const { width, height } = style
   const image = await runOutsideActEnvironment(() =>
     drawOffscreen(makeOffscreenSurface(width, height), children)

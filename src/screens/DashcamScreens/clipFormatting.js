@@ -3,7 +3,6 @@ import { i18n } from '../../i18n'
 import { formatNumber } from '../../tools/formatting'
 
 const MB_PER_GB = 1000
-const NO_BREAK_SPACE = '\u00A0'
 
 /** Returns `{ value, unit }`. Sizes round up to a whole MB, so only an empty file reads "0 MB". */
 export function formatSize(sizeBytes) {
@@ -17,6 +16,5 @@ export function formatSize(sizeBytes) {
 }
 
 export function formatSizeText(sizeBytes) {
-  const { value, unit } = formatSize(sizeBytes)
-  return `${value}${NO_BREAK_SPACE}${unit}`
+  return i18n.t('common.quantity', formatSize(sizeBytes))
 }

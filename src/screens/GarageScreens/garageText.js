@@ -20,7 +20,7 @@ export function formatDistanceValue(distance) {
 }
 
 export function describeDistance(t, distance, odoUnit) {
-  return t('garage.distance', {
+  return t('common.quantity', {
     value: formatDistanceValue(distance),
     unit: t(`common.units.${odoUnit}`)
   })

@@ -12,7 +12,7 @@ const KEYBOARD_OFFSET = 136
 
 /**
  * The header, body and optional fixed `footer` of a screen. `body` is "scroll" (padded), "form"
- * (also follows the keyboard) or "fixed" (unpadded, for a list that scrolls itself).
+ * (also follows the keyboard) or "fixed" (unpadded, for a ScreenList).
  */
 export function ScreenLayout({ title, actions, body = 'scroll', footer, children }) {
   const { t } = useTranslation()
@@ -48,7 +48,7 @@ export function ScreenLayout({ title, actions, body = 'scroll', footer, children
         <AppText
           variant="title"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.2}
           style={[styles.title, isFirstInStack && styles.firstTitle]}
         >
@@ -78,16 +78,20 @@ const createStyles = ({ colors, space }) => ({
     minHeight: space(7),
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space(0.5)
+    paddingHorizontal: space(0.5),
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule
   },
-  title: { flex: 1, paddingTop: space(0.5) },
+  title: { flex: 1, paddingTop: space(1), paddingBottom: space(0.5) },
   firstTitle: { marginLeft: space(1.5) },
   fixedBody: { flex: 1 },
-  content: { flexGrow: 1, gap: space(2), padding: space(2), paddingTop: space(0.5) },
+  content: { flexGrow: 1, gap: space(2), padding: space(2) },
   footer: {
     gap: space(1),
     paddingHorizontal: space(2),
     paddingVertical: space(1.5),
-    backgroundColor: colors.background
+    backgroundColor: colors.background,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule
   }
 })

@@ -1,4 +1,7 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform } from 'react-native'
 import { Portal, Snackbar } from 'react-native-paper'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissToast, selectToast } from '../../store/app'
@@ -10,6 +13,13 @@ export function ToastHost() {
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
   const toast = useSelector(selectToast)
+  const { width, height } = useSafeAreaFrame()
+
+  // The snackbar's live region is announced on Android only.
+  useEffect(() => {
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text)
+  }, [toast])
+
   if (!toast) return null
 
   // A portal mounted with each toast is drawn above any dialog that is already open.
@@ -19,7 +29,7 @@ export function ToastHost() {
         visible
         duration={TOAST_DURATION_MS}
         onDismiss={() => dispatch(dismissToast())}
-        wrapperStyle={styles.aboveFooter}
+        wrapperStyle={width > height ? styles.aboveHudSpeed : styles.aboveFooter}
       >
         {toast.text}
       </Snackbar>
@@ -27,4 +37,7 @@ export function ToastHost() {
   )
 }
 
-const createStyles = ({ space }) => ({ aboveFooter: { bottom: space(16) } })
+const createStyles = ({ space }) => ({
+  aboveFooter: { bottom: space(17) },
+  aboveHudSpeed: { top: 0, left: '20%', width: '60%' }
+})

@@ -5,8 +5,8 @@ import { useStyles } from '../../styles/useStyles'
 import { Readout } from '../../ui'
 import { useFormatters } from '../hooks/useFormatters'
 
-/** A trip's four totals, two to a row. `variant` is the text variant of the figures. */
-export function TripReadouts({ trip, variant }) {
+/** A trip's four totals, two to a row. */
+export function TripReadouts({ trip }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { formatDistance, formatElapsedTime, formatSpeed } = useFormatters()
@@ -19,13 +19,7 @@ export function TripReadouts({ trip, variant }) {
   return (
     <View style={styles.grid}>
       {Object.entries(figuresByKey).map(([key, figure]) => (
-        <Readout
-          key={key}
-          label={t(`trips.${key}`)}
-          variant={variant}
-          style={styles.cell}
-          {...figure}
-        />
+        <Readout key={key} label={t(`trips.${key}`)} style={styles.cell} {...figure} />
       ))}
     </View>
   )

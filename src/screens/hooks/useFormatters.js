@@ -1,21 +1,20 @@
-import { useMemo } from 'react'
+import { useContext, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectSpeedUnit } from '../../store/settings'
 import { formatDate, formatNumber, formatTime } from '../../tools/formatting'
 import { convertAltitude, convertDistance, convertSpeed, UNIT_SYSTEMS } from '../../tools/units'
-import { useDevice } from '../../ui'
+import { Uses24HourClockContext } from '../components/ClockFormatProvider'
 
 /** Formats in the user's units and clock. Quantities come as `{ value, unit }`, as Readout takes. */
 export function useFormatters() {
   const { t } = useTranslation()
   const speedUnit = useSelector(selectSpeedUnit)
-  const { system } = useDevice()
+  const uses24HourClock = useContext(Uses24HourClockContext)
 
   return useMemo(() => {
     const { distanceUnit, altitudeUnit } = UNIT_SYSTEMS[speedUnit]
-    const uses24HourClock = system.uses24HourClock()
     const formatQuantity = (amount, unit, fractionDigits) => ({
       value: formatNumber(amount, fractionDigits),
       unit: t(`common.units.${unit}`)
@@ -40,10 +39,11 @@ export function useFormatters() {
       formatDateTime: timeMs =>
         t('common.dateTime', {
           date: formatDate(timeMs),
-          time: formatTime(timeMs, uses24HourClock)
+          // A no-break space keeps "AM" on the line of its time.
+          time: formatTime(timeMs, uses24HourClock).replace(' ', '\u00A0')
         }),
       formatElapsedTime,
       formatDuration: durationS => t('common.quantity', formatElapsedTime(durationS))
     }
-  }, [t, speedUnit, system])
+  }, [t, speedUnit, uses24HourClock])
 }

@@ -29,8 +29,6 @@ export function HomeTabs({ navigation }) {
     <Tab.Navigator
       tabBarPosition="bottom"
       tabBar={props => <TabBar {...props} />}
-      // Android's pager would detach distant pages, and with them their stacks' fragments.
-      offscreenPageLimit={TABS.length - 1}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
     >
       {TABS.map(({ name, titleKey, icon, screens }) => (

@@ -1,6 +1,8 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 
 import { useStyles } from '../../styles/useStyles'
+import { DialogBackground } from '../../ui'
+import { ClockFormatProvider } from '../components/ClockFormatProvider'
 import { GARAGE_FORM_SCREENS } from '../GarageScreens'
 import { HudScreen } from '../HudScreen/HudScreen'
 import { HudSettingsScreen } from '../SettingsScreens/HudSettingsScreen/HudSettingsScreen'
@@ -23,7 +25,11 @@ export function RootNavigator() {
   const navigationTheme = useStyles(createNavigationTheme)
   return (
     <NavigationContainer theme={navigationTheme}>
-      <ScreenStack screens={ROOT_SCREENS} optionsByName={OPTIONS_BY_NAME} />
+      <ClockFormatProvider>
+        <DialogBackground>
+          <ScreenStack screens={ROOT_SCREENS} optionsByName={OPTIONS_BY_NAME} />
+        </DialogBackground>
+      </ClockFormatProvider>
     </NavigationContainer>
   )
 }

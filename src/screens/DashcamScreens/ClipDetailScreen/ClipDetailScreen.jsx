@@ -79,7 +79,7 @@ function ClipDetail({ clip }) {
       footer={
         hasFinalFile && (
           <ActionButton
-            icon="share-variant"
+            icon="share-variant-outline"
             label={t('dashcam.clip.share')}
             isBusy={isSharing}
             onPress={openShareSheet}

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,6 +7,7 @@ import { useDispatch } from 'react-redux'
 import { loadClips, setPreviewVisible } from '../../../store/dashcam'
 import { useStyles } from '../../../styles/useStyles'
 import { ScreenLayout } from '../../components/ScreenLayout'
+import { ScreenList } from '../../components/ScreenList'
 import { LoopSizeRow } from '../components/LoopSizeRow'
 import { useClipData } from '../hooks/useClipData'
 import { ClipListPlaceholder } from './components/ClipListPlaceholder'
@@ -18,8 +18,6 @@ import { StorageMeter } from './components/StorageMeter'
 import { Viewfinder } from './components/Viewfinder'
 
 const PAGE_SIZE = 100
-// Following a row that moves when it is locked would scroll the preview away.
-const SCROLL_ANCHORING = { disabled: true }
 
 export function DashcamScreen() {
   const { t } = useTranslation()
@@ -44,16 +42,17 @@ export function DashcamScreen() {
 
   return (
     <ScreenLayout title={t('dashcam.title')} body="fixed" footer={<RecordButton />}>
-      <FlashList
+      <ScreenList
         data={clips}
-        keyExtractor={clip => clip.id}
         renderItem={({ item, index }) => (
           <ClipRow clip={item} isFirstInGroup={item.locked !== clips[index - 1]?.locked} />
         )}
         ListHeaderComponent={
           <View style={styles.header}>
             <RecorderNotices />
-            <Viewfinder />
+            <Viewfinder
+              isClipLocked={clips.some(clip => clip.state === 'recording' && clip.locked)}
+            />
             <View>
               <StorageMeter {...data?.usage} />
               <LoopSizeRow />
@@ -63,14 +62,11 @@ export function DashcamScreen() {
         }
         ListEmptyComponent={<ClipListPlaceholder status={status} onRetry={reload} />}
         onEndReached={loadNextPage}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        contentContainerStyle={styles.list}
       />
     </ScreenLayout>
   )
 }
 
 const createStyles = ({ space }) => ({
-  list: { paddingHorizontal: space(2) },
   header: { gap: space(2) }
 })

@@ -37,6 +37,13 @@ describe('the viewfinder', () => {
     expect(getCameraState(app).isOpen).toBe(false)
   })
 
+  it('shows in the preview that an impact has locked the clip', async () => {
+    const app = await startRecording()
+    await app.runAndSettle(() => app.device.motion.controls.emitSample(3))
+    await app.advanceClock(0)
+    expect(screen.getByText('Clip locked')).toBeOnTheScreen()
+  })
+
   it('counts the time recorded', async () => {
     await startRecording()
     expect(screen.getByText('0:08')).toBeOnTheScreen()

@@ -1,15 +1,14 @@
-import { useWindowDimensions, View } from 'react-native'
-import { useTheme } from 'react-native-paper'
+import { View } from 'react-native'
 
 import { useStyles } from '../../../styles/useStyles'
+import { useContentWidth } from '../../hooks/useContentWidth'
 
 const ASPECT_RATIO = 16 / 9
 
 /** A 16:9 frame that a video fills. Other children are centred, and large text makes it taller. */
 export function VideoFrame({ children }) {
-  const { space } = useTheme()
   const styles = useStyles(createStyles)
-  const frameWidth = useWindowDimensions().width - space(4)
+  const frameWidth = useContentWidth()
   return <View style={[styles.frame, { minHeight: frameWidth / ASPECT_RATIO }]}>{children}</View>
 }
 

@@ -77,7 +77,7 @@ export function VehicleFormScreen({ route }) {
         name="name"
         nextName="make"
         label={t('garage.vehicleForm.name')}
-        placeholder={t('garage.vehicleForm.namePlaceholder')}
+        hint={t('garage.vehicleForm.nameHint')}
       />
       <View>
         <FieldRow>

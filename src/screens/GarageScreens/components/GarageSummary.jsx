@@ -26,6 +26,7 @@ export function GarageSummary() {
             {t('garage.summary.addFirstBenefit')}
           </AppText>
         </View>
+        <Icon name="chevron-right" tone="muted" />
       </Panel>
     )
   }
@@ -42,10 +43,12 @@ export function GarageSummary() {
   return (
     <Panel onPress={openVehicle}>
       <View style={styles.row}>
-        <AppText variant="heading" numberOfLines={1} style={styles.text}>
-          {vehicle.name}
-        </AppText>
-        <AppText tone="muted">{describeDistance(t, vehicle.odometer, vehicle.odoUnit)}</AppText>
+        <View style={styles.title}>
+          <AppText variant="heading" numberOfLines={2}>
+            {vehicle.name}
+          </AppText>
+          <AppText tone="muted">{describeDistance(t, vehicle.odometer, vehicle.odoUnit)}</AppText>
+        </View>
         <Icon name="chevron-right" tone="muted" />
       </View>
       <NextService vehicle={vehicle} />
@@ -55,5 +58,13 @@ export function GarageSummary() {
 
 const createStyles = ({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space(1.5) },
-  text: { flex: 1 }
+  text: { flex: 1 },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space(1.5)
+  }
 })

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
@@ -6,6 +5,7 @@ import { loadScanHistory, selectVehicleChoice } from '../../../store/obd'
 import { useStyles } from '../../../styles/useStyles'
 import { EmptyState, ErrorState, LoadingState } from '../../../ui'
 import { ScreenLayout } from '../../components/ScreenLayout'
+import { ScreenList } from '../../components/ScreenList'
 import { useStoredScans } from '../hooks/useStoredScans'
 import { HistoryChooser } from './components/HistoryChooser'
 import { HistoryRow } from './components/HistoryRow'
@@ -32,9 +32,8 @@ export function ScanHistoryScreen({ navigation, route }) {
       )
     }
     return (
-      <FlashList
+      <ScreenList
         data={data.scans}
-        keyExtractor={scan => scan.id}
         renderItem={({ item }) => (
           <HistoryRow
             scan={item}
@@ -49,7 +48,6 @@ export function ScanHistoryScreen({ navigation, route }) {
           />
         }
         ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={styles.list}
       />
     )
   }
@@ -62,6 +60,5 @@ export function ScanHistoryScreen({ navigation, route }) {
 }
 
 const createStyles = ({ space }) => ({
-  list: { paddingHorizontal: space(2) },
-  header: { gap: space(1), paddingBottom: space(1) }
+  header: { gap: space(1), paddingVertical: space(1) }
 })

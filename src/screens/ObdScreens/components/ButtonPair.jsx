@@ -15,6 +15,6 @@ export function ButtonPair({ main, other }) {
 }
 
 const createStyles = ({ space }) => ({
-  row: { flexDirection: 'row', gap: space(1) },
-  button: { flex: 1 }
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space(1) },
+  button: { flexGrow: 1, paddingHorizontal: space(1) }
 })

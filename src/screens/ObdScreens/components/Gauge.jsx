@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { getLitRange } from '../../../core/obd/presentation'
 import { useStyles } from '../../../styles/useStyles'
-import { AppText, Panel } from '../../../ui'
+import { AppText, Panel, Quantity } from '../../../ui'
 import { useReadingFormatters } from '../hooks/useReadingFormatters'
 import { DIAL_DIAMETER, DialScale, TICK_COUNT } from './DialScale'
 import { SEGMENT_COUNT, SegmentBar } from './SegmentBar'
@@ -53,14 +53,7 @@ export function Gauge({ gaugeKey, value, isStale, isDial }) {
           <AppText variant="label" tone="muted" style={styles.barLabel}>
             {label}
           </AppText>
-          <View style={styles.figure}>
-            <AppText variant="readout" tone={tone}>
-              {reading.value}
-            </AppText>
-            <AppText variant="caption" tone="muted">
-              {unit}
-            </AppText>
-          </View>
+          <Quantity value={reading.value} unit={unit} tone={tone} />
           <SegmentBar {...litRange} isDimmed={isStale} />
         </Panel>
       )}
@@ -87,6 +80,5 @@ const createStyles = ({ space }) => ({
   },
   dialLabel: { textAlign: 'center' },
   barPanel: { flexGrow: 1, gap: space(0.5), padding: space(1.5) },
-  barLabel: { flexGrow: 1, letterSpacing: 0.6 },
-  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space(0.5) }
+  barLabel: { flexGrow: 1, letterSpacing: 0.6 }
 })

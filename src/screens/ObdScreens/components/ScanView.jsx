@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -8,15 +7,13 @@ import { groupFindings, listFindings } from '../../../core/obd/presentation'
 import { loadCodeChanges } from '../../../store/obd'
 import { useStyles } from '../../../styles/useStyles'
 import { AppText, Section, SectionHeading } from '../../../ui'
+import { ScreenList } from '../../components/ScreenList'
 import { useExplanations } from '../hooks/useExplanations'
 import { useStoredScans } from '../hooks/useStoredScans'
 import { FindingRow } from './FindingRow'
 import { ScanDetails } from './ScanDetails'
 import { ScanLimits } from './ScanLimits'
 import { VerdictPanel } from './VerdictPanel'
-
-// The list would otherwise scroll to keep its first row still when the verdict appears above it.
-const NO_SCROLL_ANCHOR = { disabled: true }
 
 const getItemKey = item => item.code ?? item.status
 const getItemType = item => (item.code ? 'finding' : 'heading')
@@ -58,13 +55,14 @@ export function ScanView({ scan, partialResult, make, listRef, children }) {
     )
 
   const header = (
-    <View style={styles.header}>
+    <>
       {children}
       {scan && findings.every(finding => finding.explanation) && (
         <VerdictPanel result={result} findings={findings} />
       )}
-    </View>
+    </>
   )
+
   const footer = scan && (
     <View style={styles.footer}>
       {findings.length === 0 && <ScanLimits result={result} />}
@@ -81,23 +79,21 @@ export function ScanView({ scan, partialResult, make, listRef, children }) {
   )
 
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
-      contentContainerStyle={styles.content}
     />
   )
 }
 
 const createStyles = ({ space }) => ({
-  content: { paddingHorizontal: space(2) },
-  header: { gap: space(1) },
+  header: { gap: space(1), paddingTop: space(1) },
   heading: { gap: space(0.5), paddingTop: space(2.5) },
-  footer: { gap: space(1.5), paddingVertical: space(1.5) }
+  footer: { gap: space(1.5), paddingTop: space(1.5) }
 })

@@ -28,7 +28,7 @@ export function UrgencyScale({ urgency }) {
           <AppText
             variant="caption"
             tone={level === urgency ? tone : 'muted'}
-            style={level === urgency && styles.activeLabel}
+            style={[styles.label, level === urgency && styles.activeLabel]}
           >
             {t(`obd.urgency.${level}`)}
           </AppText>
@@ -42,5 +42,6 @@ const createStyles = ({ colors, space, fontFamilies }) => ({
   scale: { flexDirection: 'row', gap: space(0.5), marginTop: space(0.5) },
   level: { flex: 1, alignItems: 'center', gap: space(0.5) },
   bar: { alignSelf: 'stretch', height: space(0.75), backgroundColor: colors.rule },
+  label: { textAlign: 'center' },
   activeLabel: { fontFamily: fontFamilies.bodyStrong }
 })

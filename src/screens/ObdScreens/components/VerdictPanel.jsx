@@ -44,7 +44,7 @@ export function VerdictPanel({ result, findings }) {
             size={20}
             tone={result.isLampOn ? 'warning' : 'muted'}
           />
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" style={styles.lampText}>
             {formatLampState(t, result.isLampOn)}
           </AppText>
         </View>
@@ -61,6 +61,7 @@ export function VerdictPanel({ result, findings }) {
 const createStyles = ({ colors, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space(1) },
   title: { flex: 1, paddingTop: space(0.5) },
+  lampText: { flexShrink: 1 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

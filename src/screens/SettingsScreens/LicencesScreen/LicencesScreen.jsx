@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useStyles } from '../../../styles/useStyles'
 import { AppDialog, AppText, ErrorState, ListRow, LoadingState } from '../../../ui'
 import { ScreenLayout } from '../../components/ScreenLayout'
+import { ScreenList } from '../../components/ScreenList'
 import { useLoadedData } from '../../hooks/useLoadedData'
 
 async function loadLibraries() {
@@ -14,7 +13,6 @@ async function loadLibraries() {
 
 export function LicencesScreen() {
   const { t } = useTranslation()
-  const styles = useStyles(createStyles)
   const { status, data: libraries, reload } = useLoadedData(loadLibraries)
   const [openLibrary, setOpenLibrary] = useState(null)
 
@@ -23,7 +21,7 @@ export function LicencesScreen() {
       {status === 'loading' && <LoadingState />}
       {status === 'failed' && <ErrorState onRetry={reload} />}
       {status === 'loaded' && (
-        <FlashList
+        <ScreenList
           data={libraries}
           keyExtractor={library => library.name}
           renderItem={({ item }) => (
@@ -34,7 +32,6 @@ export function LicencesScreen() {
               onPress={() => setOpenLibrary(item)}
             />
           )}
-          contentContainerStyle={styles.list}
         />
       )}
       {openLibrary && (
@@ -52,5 +49,3 @@ export function LicencesScreen() {
     </ScreenLayout>
   )
 }
-
-const createStyles = ({ space }) => ({ list: { paddingHorizontal: space(2) } })

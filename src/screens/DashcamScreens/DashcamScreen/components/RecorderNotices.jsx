@@ -7,17 +7,31 @@ import { Notice, PermissionNotice, useDevice } from '../../../../ui'
 export function RecorderNotices() {
   const { t } = useTranslation()
   const { problem, isImpactSensorMissing, hasFailedWrites } = useSelector(selectDashcam)
-  const getTexts = key => ({
-    title: t(`dashcam.${key}.title`),
-    message: t(`dashcam.${key}.message`)
-  })
   const ProblemNotice = problem === 'permissionDenied' ? PermissionNotice : Notice
 
   return (
     <>
-      {problem && <ProblemNotice tone="warning" {...getTexts(`problems.${problem}`)} />}
-      {hasFailedWrites && <Notice tone="warning" {...getTexts('notices.failedWrites')} />}
-      {isImpactSensorMissing && <Notice tone="warning" {...getTexts('notices.noImpactSensor')} />}
+      {problem && (
+        <ProblemNotice
+          tone="warning"
+          title={t(`dashcam.problems.${problem}.title`)}
+          message={t(`dashcam.problems.${problem}.message`)}
+        />
+      )}
+      {hasFailedWrites && (
+        <Notice
+          tone="warning"
+          title={t('dashcam.notices.failedWrites.title')}
+          message={t('dashcam.notices.failedWrites.message')}
+        />
+      )}
+      {isImpactSensorMissing && (
+        <Notice
+          tone="warning"
+          title={t('dashcam.notices.noImpactSensor.title')}
+          message={t('dashcam.notices.noImpactSensor.message')}
+        />
+      )}
     </>
   )
 }

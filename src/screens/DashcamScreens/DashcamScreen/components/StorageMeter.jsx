@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { BYTES_PER_MB } from '../../../../core/dashcam/storageLimits'
 import { selectSettings } from '../../../../store/settings'
 import { useStyles } from '../../../../styles/useStyles'
-import { Readout } from '../../../../ui'
+import { MeterBar, Readout } from '../../../../ui'
 import { formatSize, formatSizeText } from '../../clipFormatting'
 
 export function StorageMeter({ loopBytes = 0, lockedBytes = 0 }) {
@@ -13,7 +13,6 @@ export function StorageMeter({ loopBytes = 0, lockedBytes = 0 }) {
   const styles = useStyles(createStyles)
   const budgetBytes = useSelector(selectSettings).loopBudgetMB * BYTES_PER_MB
   const { value, unit } = formatSize(loopBytes)
-  const usedPercent = Math.min(100, (loopBytes / budgetBytes) * 100)
 
   return (
     <View style={styles.meter}>
@@ -31,14 +30,12 @@ export function StorageMeter({ loopBytes = 0, lockedBytes = 0 }) {
           {...formatSize(lockedBytes)}
         />
       </View>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${usedPercent}%` }]} />
-      </View>
+      <MeterBar fraction={loopBytes / budgetBytes} />
     </View>
   )
 }
 
-const createStyles = ({ colors, space }) => ({
+const createStyles = ({ space }) => ({
   meter: { gap: space(0.5), marginBottom: space(1) },
   readouts: {
     flexDirection: 'row',
@@ -46,7 +43,5 @@ const createStyles = ({ colors, space }) => ({
     justifyContent: 'space-between',
     columnGap: space(2)
   },
-  lockedReadout: { alignItems: 'flex-end' },
-  track: { height: space(0.5), backgroundColor: colors.rule },
-  fill: { height: '100%', backgroundColor: colors.accent }
+  lockedReadout: { alignItems: 'flex-end' }
 })

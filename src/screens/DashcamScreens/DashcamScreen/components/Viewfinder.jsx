@@ -13,7 +13,7 @@ const STATUS_APPEARANCES = {
   paused: { icon: 'pause', tone: 'warning' }
 }
 
-export function Viewfinder() {
+export function Viewfinder({ isClipLocked }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
@@ -56,8 +56,12 @@ export function Viewfinder() {
         />
         {status === 'recording' && <ElapsedTime startTimeMs={statusTimeMs} style={styles.time} />}
       </View>
-      <View style={[styles.badge, styles.soundBadge]}>
-        <StatusTag icon="microphone-off" label={t('dashcam.viewfinder.noSound')} />
+      <View style={[styles.badge, styles.clipBadge]}>
+        {isClipLocked ? (
+          <StatusTag icon="lock" tone="warning" label={t('dashcam.viewfinder.clipLocked')} />
+        ) : (
+          <StatusTag icon="microphone-off" label={t('dashcam.viewfinder.noSound')} />
+        )}
       </View>
     </VideoFrame>
   )
@@ -76,6 +80,6 @@ const createStyles = ({ colors, space, roundness }) => ({
     borderRadius: roundness
   },
   statusBadge: { top: space(1), left: space(1) },
-  soundBadge: { bottom: space(1), right: space(1) },
+  clipBadge: { bottom: space(1), right: space(1) },
   time: { paddingTop: space(0.25) }
 })

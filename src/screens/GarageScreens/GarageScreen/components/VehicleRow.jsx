@@ -9,6 +9,7 @@ import { describeDistance, describeVehicle } from '../../garageText'
 export function VehicleRow({ vehicle, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  const description = describeVehicle(vehicle)
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View>
@@ -16,18 +17,20 @@ export function VehicleRow({ vehicle, onPress }) {
           <AppText variant="heading" numberOfLines={2} style={styles.text}>
             {vehicle.name}
           </AppText>
-          {vehicle.isActive && (
-            <StatusTag label={t('garage.active')} icon="steering" tone="accent" />
-          )}
           <Icon name="chevron-right" tone="muted" />
         </View>
-        <View style={[styles.line, styles.details]}>
-          <AppText variant="caption" tone="muted" numberOfLines={2} style={styles.text}>
-            {describeVehicle(vehicle)}
+        {description !== '' && (
+          <AppText variant="caption" tone="muted">
+            {description}
           </AppText>
+        )}
+        <View style={styles.details}>
           <AppText variant="figure">
             {describeDistance(t, vehicle.odometer, vehicle.odoUnit)}
           </AppText>
+          {vehicle.isActive && (
+            <StatusTag label={t('garage.active')} icon="steering" tone="accent" />
+          )}
         </View>
       </View>
       <NextService vehicle={vehicle} />
@@ -43,6 +46,6 @@ const createStyles = ({ colors, space }) => ({
     borderBottomColor: colors.rule
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space(1) },
-  details: { marginTop: space(0.5) },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space(2), marginTop: space(1) },
   text: { flex: 1 }
 })

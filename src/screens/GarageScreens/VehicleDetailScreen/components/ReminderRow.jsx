@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { isServiceAboveOdometer } from '../../../../core/garage/reminders'
 import { useStyles } from '../../../../styles/useStyles'
-import { ActionButton, AppText, Icon, ListRow, Notice, StatusTag } from '../../../../ui'
+import { ActionButton, AppText, Icon, ListRow, MeterBar, Notice, StatusTag } from '../../../../ui'
 import {
   describeLastService,
   describeNextService,
@@ -11,7 +11,6 @@ import {
   getReminderTitle
 } from '../../garageText'
 import { STATUS_APPEARANCE, TYPE_ICONS } from '../../reminderAppearance'
-import { IntervalBar } from './IntervalBar'
 
 export function ReminderRow({ reminder, vehicle, onEdit, onMarkDone }) {
   const { t } = useTranslation()
@@ -39,7 +38,7 @@ export function ReminderRow({ reminder, vehicle, onEdit, onMarkDone }) {
           {describeStatus(t, reminder, odoUnit)}
         </AppText>
       </ListRow>
-      <IntervalBar remainingFraction={reminder.countdowns[0].remainingFraction} tone={tone} />
+      <MeterBar fraction={1 - reminder.countdowns[0].remainingFraction} tone={tone} />
       <View style={styles.footer}>
         <View style={styles.services}>
           <AppText variant="caption" tone="muted">

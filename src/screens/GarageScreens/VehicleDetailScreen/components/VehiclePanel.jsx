@@ -63,5 +63,5 @@ const createStyles = ({ colors, space }) => ({
     gap: space(1)
   },
   activation: { paddingTop: space(1.5), borderTopWidth: 1, borderTopColor: colors.rule },
-  hint: { flex: 1 }
+  hint: { flexGrow: 1, flexBasis: space(20) }
 })

@@ -11,7 +11,7 @@ import { RouteGrid } from './RouteGrid'
 import { RouteTiles } from './RouteTiles'
 
 // The header, legend, totals and tab bar, which share the screen with the route.
-const RESERVED_HEIGHT = 345
+const RESERVED_HEIGHT = 357
 const MIN_HEIGHT = 220
 
 export function RouteView({ route }) {
