@@ -1,7 +1,6 @@
-import { AlphaType, ColorType } from '@shopify/react-native-skia'
+import { AlphaType, Canvas, ColorType } from '@shopify/react-native-skia'
 import { drawOffscreen, makeOffscreenSurface } from '@shopify/react-native-skia/lib/module/headless'
 
-import { RouteCanvas } from '../../src/screens/components/RouteCanvas'
 import Color from 'color'
 
 // The headless renderer draws with CanvasKit, but also imports the native module's installer.
@@ -18,9 +17,9 @@ async function runOutsideActEnvironment(render) {
   }
 }
 
-/** Draws the RouteCanvas inside `container`, and counts its pixels of `color`. */
+/** Draws the Skia canvas inside `container`, and counts its pixels of `color`. */
 export async function countCanvasPixels(container, color) {
-  const { style, children } = container.findByType(RouteCanvas).children[0].props
+  const { style, children } = container.findByType(Canvas).props
   const { width, height } = style
   const image = await runOutsideActEnvironment(() =>
     drawOffscreen(makeOffscreenSurface(width, height), children)
