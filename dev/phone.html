@@ -21,6 +21,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout, as on a phone, so its list keeps its scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
