@@ -1,6 +1,6 @@
 import { useId } from 'react'
 
-export const DOUBLE_TAP_TIMEOUT_MS = 400
+export const DOUBLE_TAP_TIMEOUT_MS = 300
 export const DOUBLE_TAP_RADIUS = 24
 
 // Shared by all controls, because the first tap often puts another control under the finger.

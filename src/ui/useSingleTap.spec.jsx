@@ -27,7 +27,7 @@ describe('a double tap', () => {
     const app = await renderTab('Settings')
 
     await touchElement(app, getMirrorSwitch())
-    await touchElement(app, getMirrorSwitch(), { delayMs: 399 })
+    await touchElement(app, getMirrorSwitch(), { delayMs: 299 })
 
     expect(getMirrorSwitch()).toBeChecked()
   })
@@ -70,7 +70,7 @@ describe('a double tap', () => {
 })
 
 it.each([
-  ['400 ms later', { delayMs: 400 }],
+  ['300 ms later', { delayMs: 300 }],
   ['24 dp away', { delayMs: 100, pageY: 324 }]
 ])('counts a second tap that is %s', async (description, secondTap) => {
   const app = await renderTab('Settings')
