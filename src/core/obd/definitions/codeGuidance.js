@@ -1,5 +1,5 @@
 import { getDerivedGuidance, getGuidanceForFault } from './derivedGuidance'
-import { findDefinition } from './describeCode'
+import { findMakeDefinition } from './describeCode'
 import { findMake } from './makes'
 
 async function findMakeGuidance(code, family) {
@@ -27,8 +27,6 @@ async function findGenericGuidance(code) {
  */
 export async function getCodeGuidance(code, makeText) {
   const make = findMake(makeText)
-  const { source } = await findDefinition(code, make)
-  if (source === 'make') return findMakeGuidance(code, make.family)
-  if (source === 'generic') return findGenericGuidance(code)
-  return null
+  const makeDefinition = await findMakeDefinition(code, make)
+  return makeDefinition ? findMakeGuidance(code, make.family) : findGenericGuidance(code)
 }

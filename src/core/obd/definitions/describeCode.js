@@ -4,12 +4,13 @@ import { findMake } from './makes'
 
 export const UNKNOWN_DEFINITION = { description: 'Unknown code', source: 'unknown' }
 
-async function findMakeDefinition(code, family) {
+/** `make` is a result of `findMake`, or null. */
+export async function findMakeDefinition(code, make) {
   // Most scans hold only standard codes, and never have to load this file.
-  if (!mayHaveMakeDefinition(code)) return undefined
+  if (!make || !mayHaveMakeDefinition(code)) return undefined
 
   const { default: definitions } = await import('../../../data/makeDefinitions.json')
-  return definitions.find(definition => definition.code === code && definition.make === family)
+  return definitions.find(definition => definition.code === code && definition.make === make.family)
 }
 
 async function findGenericDefinition(code) {
@@ -20,9 +21,8 @@ async function findGenericDefinition(code) {
   return definitions.find(definition => definition.code === code)
 }
 
-/** Returns the definition of `code` for `make` (a result of `findMake`), with its `source`. */
-export async function findDefinition(code, make) {
-  const makeDefinition = make && (await findMakeDefinition(code, make.family))
+async function findDefinition(code, make) {
+  const makeDefinition = await findMakeDefinition(code, make)
   if (makeDefinition) return { ...makeDefinition, source: 'make' }
 
   const genericDefinition = await findGenericDefinition(code)
