@@ -8,7 +8,7 @@ let lastTap = null
 
 function isDoubleTap(firstTap, secondTap) {
   return (
-    secondTap.timeMs - firstTap.timeMs < DOUBLE_TAP_TIMEOUT_MS &&
+    Math.abs(secondTap.timeMs - firstTap.timeMs) < DOUBLE_TAP_TIMEOUT_MS &&
     Math.hypot(secondTap.x - firstTap.x, secondTap.y - firstTap.y) < DOUBLE_TAP_RADIUS
   )
 }
