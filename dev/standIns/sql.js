@@ -26,7 +26,7 @@ export function createSqlStandIn({ sqlJs, disk, writeGate }) {
     // A killed process leaves its transaction open; SQLite discards it at the next open.
     disk.abortTransaction()
     let committedBytes = disk.readDatabase()
-    const database = new sqlJs.Database(committedBytes?.slice())
+    const database = new sqlJs.Database(committedBytes)
     const pragmas = []
     let isInTransaction = false
     let isModified = false
