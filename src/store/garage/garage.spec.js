@@ -1,6 +1,6 @@
 import { killProcess, launchStore } from '../../../dev/launchStore'
 import { writeSampleScans } from '../../../dev/sampleData/scans'
-import { insertSampleTrips } from '../../../dev/sampleData/trips'
+import { writeSampleTrips } from '../../../dev/sampleData/trips'
 import { deleteAllData } from '../app'
 import {
   deleteReminder,
@@ -137,7 +137,7 @@ describe('deleting a vehicle', () => {
 
   it('keeps its trips', async () => {
     const { database, dispatch } = await launchGarage()
-    await insertSampleTrips(database, { seed: 1, tripCount: 1 })
+    await writeSampleTrips(database, { seed: 1, tripCount: 1 })
     await database.execute("UPDATE trips SET vehicleId = 'car'")
     await dispatch(deleteVehicle('car'))
     expect(await database.execute('SELECT vehicleId FROM trips')).toEqual([{ vehicleId: null }])
