@@ -1,10 +1,10 @@
 import { useEffect, useReducer, useState } from 'react'
 
 /**
- * Calls the memoised async `loadData` on mount, when it changes and on `reload`.
+ * Calls the memoised async `loadData` on mount, when it or `revision` changes, and on `reload`.
  * `status` is loading, loaded or failed; a reload keeps the previous result until it ends.
  */
-export function useLoadedData(loadData) {
+export function useLoadedData(loadData, revision) {
   const [result, setResult] = useState({ status: 'loading', data: null })
   const [reloadCount, reload] = useReducer(count => count + 1, 0)
 
@@ -17,7 +17,7 @@ export function useLoadedData(loadData) {
     return () => {
       isCurrent = false
     }
-  }, [loadData, reloadCount])
+  }, [loadData, revision, reloadCount])
 
   return { ...result, reload }
 }

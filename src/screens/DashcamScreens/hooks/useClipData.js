@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useCallback } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectClipsRevision } from '../../../store/dashcam'
@@ -12,6 +11,5 @@ export function useClipData(loadData) {
     selectClipsRevision,
     (previous, next) => !isFocused || previous === next
   )
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a new `revision` must cause a load
-  return useLoadedData(useCallback(() => loadData(), [loadData, revision]))
+  return useLoadedData(loadData, revision)
 }

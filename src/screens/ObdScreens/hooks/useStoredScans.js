@@ -13,9 +13,10 @@ export function useStoredScans(createThunk, argument) {
   const revision = useSelector(selectScansRevision)
   const { data, ...result } = useLoadedData(
     useCallback(
-      async () => ({ argument, revision, value: await dispatch(createThunk(argument)) }),
-      [dispatch, createThunk, argument, revision]
-    )
+      async () => ({ argument, value: await dispatch(createThunk(argument)) }),
+      [dispatch, createThunk, argument]
+    ),
+    revision
   )
   return { ...result, data: data && data.argument === argument ? data.value : null }
 }
