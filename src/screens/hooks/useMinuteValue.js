@@ -1,5 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react'
 
+import { createTimer } from '../../tools/timer'
 import { useDevice } from '../../ui'
 
 export const MINUTE_MS = 60000
@@ -13,10 +14,9 @@ export function useMinuteValue(getTimeMs, getValue) {
 
   const subscribe = useCallback(
     listener => {
-      let timerId = null
+      const timer = createTimer(clock, checkValue)
       function checkValue() {
-        clock.clearTimeout(timerId)
-        timerId = clock.setTimeout(checkValue, Math.ceil(MINUTE_MS - (getTimeMs() % MINUTE_MS)))
+        timer.restart(Math.ceil(MINUTE_MS - (getTimeMs() % MINUTE_MS)))
         listener()
       }
       checkValue()
@@ -24,7 +24,7 @@ export function useMinuteValue(getTimeMs, getValue) {
       const unsubscribe = appState.subscribe(checkValue)
       return () => {
         unsubscribe()
-        clock.clearTimeout(timerId)
+        timer.stop()
       }
     },
     [clock, appState, getTimeMs]

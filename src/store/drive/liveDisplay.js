@@ -2,10 +2,10 @@ import { chooseHeadingDeg } from '../../core/drive/heading'
 import { createLimitAlert } from '../../core/drive/limitAlert'
 import { chooseAltitudeM, chooseSpeedMps } from '../../core/drive/shownValues'
 import { getSignalState } from '../../core/drive/signal'
+import { createTimer } from '../../tools/timer'
 import { selectSettings } from '../settings'
 import { createCompassFeed } from './compassFeed'
 import { publishChanges, selectDrive } from './driveSlice'
-import { createTimer } from './timer'
 
 const NO_READING = { speedMps: null, courseDeg: null, altitudeM: null }
 

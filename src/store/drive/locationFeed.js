@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n'
 import { createSerialQueue } from '../../tools/serialQueue'
-import { createTimer } from './timer'
+import { createTimer } from '../../tools/timer'
 
 // Android reports nothing when location is switched off or on from Quick Settings.
 const ACCESS_POLL_INTERVAL_MS = 5000

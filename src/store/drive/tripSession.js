@@ -1,11 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit'
 
 import { createTripTracker } from '../../core/drive/tripTracker'
+import { createTimer } from '../../tools/timer'
 import { selectActiveVehicle } from '../garage'
 import { beginTrip, publishChanges } from './driveSlice'
 import { createLiveDisplay } from './liveDisplay'
 import { createLocationFeed } from './locationFeed'
-import { createTimer } from './timer'
 import { createTripWriter } from './tripWriter'
 
 // A kill may lose 5 s at most, the write itself included.

@@ -1,3 +1,5 @@
+import { createTimer } from '../../../tools/timer'
+
 const MIN_STALE_AFTER_MS = 2000
 const CHECK_INTERVAL_MS = 500
 
@@ -8,7 +10,7 @@ const CHECK_INTERVAL_MS = 500
 export function createStalenessMonitor({ clock, getRoundDurationMs, onStaleKeys }) {
   const readTimeMsByKey = new Map()
   let staleKeys = []
-  let timerId = null
+  const checkTimer = createTimer(clock, start)
 
   function updateStaleKeys() {
     const staleAfterMs = Math.max(MIN_STALE_AFTER_MS, 2 * getRoundDurationMs())
@@ -22,14 +24,14 @@ export function createStalenessMonitor({ clock, getRoundDurationMs, onStaleKeys 
   }
 
   function start() {
-    timerId = clock.setTimeout(start, CHECK_INTERVAL_MS)
+    checkTimer.restart(CHECK_INTERVAL_MS)
     updateStaleKeys()
   }
 
   return {
     start,
 
-    stop: () => clock.clearTimeout(timerId),
+    stop: checkTimer.stop,
 
     recordReadings(readings) {
       for (const [key, { timeMs }] of Object.entries(readings)) readTimeMsByKey.set(key, timeMs)

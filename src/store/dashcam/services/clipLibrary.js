@@ -2,6 +2,7 @@ import { findClipMismatches } from '../../../core/dashcam/reconciliation'
 import { getExcessBytes } from '../../../core/dashcam/storageLimits'
 import { CodedError } from '../../../tools/codedError'
 import { createSerialQueue } from '../../../tools/serialQueue'
+import { createTimer } from '../../../tools/timer'
 import { selectSettings } from '../../settings'
 import { markClipsChanged } from '../dashcamSlice'
 import { createClipFiles } from './clipFiles'
@@ -23,7 +24,7 @@ export function createClipLibrary({ device, repositories, fileHolds, dispatch, g
   let recentShares = []
   let isOpen = false
   let reconciliation = null
-  let reconciliationTimerId = null
+  const reconciliationTimer = createTimer(clock, reconcileOnce)
 
   const enqueueWhileOpen = task => enqueue(() => isOpen && task())
 
@@ -73,7 +74,7 @@ export function createClipLibrary({ device, repositories, fileHolds, dispatch, g
 
   /** Runs once for each launch, and never rejects. */
   function reconcileOnce() {
-    clock.clearTimeout(reconciliationTimerId)
+    reconciliationTimer.stop()
     // A failed listing says nothing about the files, so every row stays until the next launch.
     reconciliation ??= reconcileClips().then(enforceBudget, () => {})
     return reconciliation
@@ -86,13 +87,13 @@ export function createClipLibrary({ device, repositories, fileHolds, dispatch, g
     open() {
       isOpen = true
       reconciliation = null
-      reconciliationTimerId = clock.setTimeout(reconcileOnce, RECONCILIATION_DELAY_MS)
+      reconciliationTimer.restart(RECONCILIATION_DELAY_MS)
     },
 
     /** Abandons queued work, and resolves when the change in progress has ended. */
     close() {
       isOpen = false
-      clock.clearTimeout(reconciliationTimerId)
+      reconciliationTimer.stop()
       return enqueue(() => {})
     },
 

@@ -1,5 +1,6 @@
 import { i18n } from '../../../i18n'
 import { createSerialQueue } from '../../../tools/serialQueue'
+import { createTimer } from '../../../tools/timer'
 import { showToast } from '../../app'
 import {
   selectHasCameraAccess,
@@ -34,11 +35,11 @@ export function createRecorder(context) {
   let isRecordingRequested = false
   let isPreviewVisible = false
   let segmentError = null
-  let retryTimerId = null
   let unsubscribeFromAppState = null
 
   const getStatus = () => selectRecorderStatus(getState())
   const queueUpdate = () => enqueue(applyRequestedState)
+  const retryTimer = createTimer(clock, queueUpdate)
 
   function setStatus(status, problem) {
     dispatch(setRecorderStatus({ status, problem, timeMs: clock.getMonotonicTimeMs() }))
@@ -93,7 +94,7 @@ export function createRecorder(context) {
     }
     // A session that has failed may never recover, so the retry opens a new one.
     await session.close()
-    retryTimerId = clock.setTimeout(queueUpdate, RETRY_DELAY_MS)
+    retryTimer.restart(RETRY_DELAY_MS)
   }
 
   async function finishStopping() {
@@ -113,7 +114,7 @@ export function createRecorder(context) {
   }
 
   async function applyRequestedState() {
-    clock.clearTimeout(retryTimerId)
+    retryTimer.stop()
     updateAppStateSubscription()
     updateCameraAccess()
     await updateCamera().catch(handleCameraError)

@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../../../tools/serialQueue'
+import { createTimer } from '../../../tools/timer'
 import { markClipsChanged, setHasFailedWrites } from '../dashcamSlice'
 
 const RETRY_DELAY_MS = 5000
@@ -10,12 +11,11 @@ const MIN_SEGMENT_DURATION_MS = 1000
  * and its files are held meanwhile, so a clip whose lock is not yet stored cannot be evicted.
  */
 export function createSegmentWriter({ device, repositories, fileHolds, clipLibrary, dispatch }) {
-  const { clock } = device
   const enqueue = createSerialQueue()
   const rowWrites = []
   // These also read the file, which must never delay or block a lock in `rowWrites`.
   const completionWrites = []
-  let retryTimerId = null
+  const retryTimer = createTimer(device.clock, () => enqueue(flushWrites))
 
   async function runNextWrite() {
     const pendingWrites = rowWrites.length > 0 ? rowWrites : completionWrites
@@ -24,12 +24,12 @@ export function createSegmentWriter({ device, repositories, fileHolds, clipLibra
   }
 
   async function flushWrites() {
-    clock.clearTimeout(retryTimerId)
+    retryTimer.stop()
     try {
       while (rowWrites.length + completionWrites.length > 0) await runNextWrite()
       dispatch(setHasFailedWrites(false))
     } catch {
-      retryTimerId = clock.setTimeout(() => enqueue(flushWrites), RETRY_DELAY_MS)
+      retryTimer.restart(RETRY_DELAY_MS)
       dispatch(setHasFailedWrites(true))
     }
   }
@@ -70,7 +70,7 @@ export function createSegmentWriter({ device, repositories, fileHolds, clipLibra
     /** Gives up the writes that still fail. The next launch reconciles their files. */
     discardWrites: () =>
       enqueue(() => {
-        clock.clearTimeout(retryTimerId)
+        retryTimer.stop()
         const discardedWrites = [...rowWrites.splice(0), ...completionWrites.splice(0)]
         discardedWrites.forEach(({ releaseFiles }) => releaseFiles())
       })
